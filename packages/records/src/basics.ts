@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+export const idSchema = z.uuid();
+export const instantSchema = z.iso.datetime();
+/** A calendar date, `YYYY-MM-DD`, in no timezone. */
+export const dateSchema = z.iso.date();
+export const colourSchema = z.string().regex(/^#[0-9a-f]{6}$/i, 'Use a colour like #aabbcc');
+/** The SHA-256 of a picture's bytes. */
+export const mediaKeySchema = z.string().regex(/^[0-9a-f]{64}$/);
+export const countSchema = z.int().min(0);
+
+export const titleSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give it a title')
+  .max(LIMITS.titleLength, `Keep the title to ${LIMITS.titleLength} characters`);
+
+/** Bookkeeping that sync maintains on every record but an element. */
+export const trackedSchema = z.object({
+  id: idSchema,
+  version: countSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  deletedAt: instantSchema.nullable(),
+});
+
+/** What lists need to know of a record's elements without reading them. */
+export const contentSummarySchema = z.object({
+  elementCount: countSchema,
+  /** Elements that the user made or filled in; an untouched daily template has none. */
+  contentCount: countSchema,
+  /** Equal for equal elements, so it names a stored thumbnail. */
+  fingerprint: z.int(),
+});
+
+export type Tracked = z.infer<typeof trackedSchema>;
+export type ContentSummary = z.infer<typeof contentSummarySchema>;

@@ -1,0 +1,12 @@
+packages:
+  - apps/*
+  - packages/*
+  - e2e
+  - bench
+
+onlyBuiltDependencies:
+  - '@shopify/react-native-skia'
+  - esbuild
+
+ignoredBuiltDependencies:
+  - '@sentry/cli'
