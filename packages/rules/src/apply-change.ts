@@ -64,8 +64,8 @@ export function applyToElement(
     case 'add':
       return current ?? (body.record as PageElement);
     case 'write': {
-      const { kind, payload } = body.record;
-      return { ...(current ?? body.record), kind, payload, seeded: false, writeId: change.id } as PageElement;
+      const { kind, payload, seeded } = body.record;
+      return { ...(current ?? body.record), kind, payload, seeded, writeId: change.id } as PageElement;
     }
     case 'remove':
       return undefined;
