@@ -8,3 +8,4 @@ export * from './media-keys';
 export * from './page-order';
 export * from './stacking';
 export * from './streak';
+export * from './provenance';

@@ -1,0 +1,2 @@
+export * from './tables/accounts';
+export * from './tables/sync';

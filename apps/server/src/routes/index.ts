@@ -1,0 +1,12 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { authResource } from './auth';
+import { mediaResource } from './media';
+import { serviceResource } from './service';
+
+/** Each is served under /api, behind the access check. */
+export const RESOURCES: FastifyPluginAsyncZod[] = [
+  // One a line.
+  authResource,
+  mediaResource,
+  serviceResource,
+];

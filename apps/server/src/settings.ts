@@ -1,0 +1,46 @@
+import { resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
+
+const besideServer = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+const listSchema = z.string().transform((list) => list.split(',').map((entry) => entry.trim()));
+
+const environmentSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z.string().optional(),
+  WEB_DIR: z.string().default(besideServer('mobile/dist')),
+  ADMIN_DIR: z.string().default(besideServer('admin/dist')),
+  CORS_ORIGINS: listSchema.default([]),
+  TRUST_PROXY: listSchema.default([]),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+});
+
+export function readSettings(environment: NodeJS.ProcessEnv = process.env) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { data: env, error } = environmentSchema.safeParse(given);
+  if (error) throw new Error(`A setting is wrong:\n${z.prettifyError(error)}`);
+  // A package manager runs scripts in the package's folder, and tells where it was itself run.
+  const fromCaller = (path: string) => resolve(environment.INIT_CWD ?? '', path);
+
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: fromCaller(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    webDir: fromCaller(env.WEB_DIR),
+    adminDir: fromCaller(env.ADMIN_DIR),
+    /** Other web origins that may call the API, such as Expo's development server. */
+    corsOrigins: env.CORS_ORIGINS,
+    /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
+    trustedProxies: env.TRUST_PROXY,
+    logLevel: env.LOG_LEVEL,
+    passwordCost: 11,
+    signInsPerMinute: 20,
+    recordBytesPerAccount: 2_000_000_000,
+    mediaBytesPerAccount: 20_000_000_000,
+  };
+}
+
+export type Settings = ReturnType<typeof readSettings>;

@@ -1,0 +1,3 @@
+export * from './backend';
+export * from './backend-failure';
+export * from './request';
