@@ -1,0 +1,4 @@
+export * from './categories';
+export * from './credits';
+export * from './search';
+export * from './starter';
