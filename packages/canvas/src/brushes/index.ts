@@ -1,0 +1,3 @@
+export type { BrushRecipe, Coat, InkStyle } from './brush';
+export * from './ink-trail';
+export * from './recipes';

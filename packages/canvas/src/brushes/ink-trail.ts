@@ -1,0 +1,118 @@
+import type { StrokePayload, StrokePoint } from '@junk-journal/records';
+import { boxAround, growBox, type Box, type Point } from '../geometry/box';
+import { mix } from '../geometry/noise';
+import type { InkStyle, Sample } from './brush';
+import { BRUSH_RECIPES } from './recipes';
+
+const SAMPLES_PER_PIECE = 32;
+const MOST_STEPS_PER_POINT = 16;
+
+/** A stretch of a pen-down, with path data for each of its brush's coats. */
+export interface InkPiece {
+  paths: string[];
+  bounds: Box;
+}
+
+const between = (a: StrokePoint, b: StrokePoint, share: number): StrokePoint => [
+  mix(a[0], b[0], share),
+  mix(a[1], b[1], share),
+  mix(a[2], b[2], share),
+];
+
+function sampleAfter(last: Sample, [x, y, pressure]: StrokePoint): Sample {
+  const step = Math.hypot(x - last.x, y - last.y);
+  const heading = { x: (x - last.x) / step, y: (y - last.y) / step };
+  return { x, y, pressure: mix(last.pressure, pressure, 0.5), distance: last.distance + step, heading };
+}
+
+/**
+ * One pen-down, grown a point at a time. All but its tail is sealed and never traced again, so a point costs
+ * the same however long the line is. Settled strokes are traced by this class too, and so look the same.
+ */
+export class InkTrail {
+  /** The first point. Path data is relative to it, so it is the same in whichever element the ink ends up. */
+  readonly origin: Point;
+  readonly sealed: InkPiece[] = [];
+  private readonly spacing: number;
+  private open: Sample[];
+  private last: Sample;
+  private tip: StrokePoint;
+  private curveStart: StrokePoint;
+
+  constructor(
+    readonly style: InkStyle,
+    [x, y, pressure]: StrokePoint,
+  ) {
+    this.origin = { x, y };
+    this.spacing = 1.5 + style.size / 12;
+    this.tip = this.curveStart = [0, 0, pressure];
+    this.last = { x: 0, y: 0, pressure, distance: 0, heading: { x: 1, y: 0 } };
+    this.open = [this.last];
+  }
+
+  add([x, y, pressure]: StrokePoint): void {
+    const point: StrokePoint = [x - this.origin.x, y - this.origin.y, pressure];
+    const { curveStart, tip } = this;
+    const curveEnd = between(tip, point, 0.5);
+    const length =
+      Math.hypot(tip[0] - curveStart[0], tip[1] - curveStart[1]) +
+      Math.hypot(curveEnd[0] - tip[0], curveEnd[1] - tip[1]);
+    const steps = Math.min(MOST_STEPS_PER_POINT, Math.ceil(length / this.spacing / 2));
+    for (let step = 1; step <= steps; step++) {
+      const share = step / steps;
+      this.advanceTo(between(between(curveStart, tip, share), between(tip, curveEnd, share), share));
+    }
+    this.curveStart = curveEnd;
+    this.tip = point;
+  }
+
+  /** The stretch from the last sealed piece to the pen's tip. */
+  tail(): InkPiece {
+    const reachesOn = this.gapTo(this.tip) > this.spacing / 3;
+    return this.trace(reachesOn ? [...this.open, sampleAfter(this.last, this.tip)] : this.open);
+  }
+
+  private gapTo([x, y]: StrokePoint): number {
+    return Math.hypot(x - this.last.x, y - this.last.y);
+  }
+
+  private advanceTo(point: StrokePoint): void {
+    if (this.gapTo(point) < this.spacing) return;
+    this.last = sampleAfter(this.last, point);
+    this.open.push(this.last);
+    if (this.open.length < SAMPLES_PER_PIECE) return;
+    this.sealed.push(this.trace(this.open));
+    // Pieces overlap by a step, so that no seam shows between them.
+    this.open = this.open.slice(-2);
+  }
+
+  private trace(stretch: readonly Sample[]): InkPiece {
+    const [first, second] = stretch;
+    const samples =
+      first?.distance === 0 && second
+        ? [{ ...first, heading: second.heading }, ...stretch.slice(1)]
+        : stretch;
+    return {
+      paths: BRUSH_RECIPES[this.style.brush].coats.map((coat) => coat.trace(samples, this.style)),
+      bounds: growBox(boxAround(samples), this.style.size + 2),
+    };
+  }
+}
+
+/** The points of each pen-down of a stroke. */
+export function penDowns({ points, breaks }: Pick<StrokePayload, 'points' | 'breaks'>): StrokePoint[][] {
+  return [0, ...breaks].map((start, index) => points.slice(start, breaks[index])).filter((run) => run.length);
+}
+
+export function inkTrails(stroke: StrokePayload): InkTrail[] {
+  return penDowns(stroke).flatMap(([first, ...rest]) => {
+    if (!first) return [];
+    const trail = new InkTrail(stroke, first);
+    for (const point of rest) trail.add(point);
+    return [trail];
+  });
+}
+
+/** One coat's path data over several pieces, to be filled by the non-zero rule. */
+export const coatPath = (pieces: readonly InkPiece[], coat = 0): string =>
+  pieces.map(({ paths }) => paths[coat]).join('');

@@ -1,0 +1,7 @@
+export * from './box';
+export * from './element-box';
+export * from './grid';
+export * from './matrix';
+export * from './paper';
+export * from './picture-frame';
+export * from './shapes';

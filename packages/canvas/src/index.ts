@@ -1,0 +1,3 @@
+export * from './brushes';
+export * from './geometry';
+export * from './painter';

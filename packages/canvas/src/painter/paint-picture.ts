@@ -1,0 +1,87 @@
+import type { ElementOf } from '@junk-journal/records';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import { boxCentre, type Box } from '../geometry/box';
+import { circlePath, path, roundedBoxPath } from '../geometry/path-data';
+import { pictureFrame, shownPart, type PictureFrame } from '../geometry/picture-frame';
+import type { Easel } from './easel';
+import { pictureName, type PaintOptions } from './paint-options';
+import { SK } from './skia-values';
+
+const PHOTO_PAPER = '#fffdf8';
+const GUIDE_COLOUR = '#8a7f6d';
+const SHADOW = { colour: '#2b1d0e', alpha: 0.3, blur: 4, drop: 3 };
+
+const solidCorners = new WeakMap<SkImage, boolean>();
+
+/** A cut-out has clear corners, and a square shadow behind it would look wrong. */
+function hasSolidCorners(image: SkImage): boolean {
+  const onePixel = { width: 1, height: 1, colorType: SK.rgba, alphaType: SK.premultiplied };
+  const isSolid = (x: number, y: number) => image.readPixels(x, y, onePixel)?.[3] === 255;
+  const solid =
+    solidCorners.get(image) ??
+    [0, image.width() - 1].every((x) => [0, image.height() - 1].every((y) => isSolid(x, y)));
+  solidCorners.set(image, solid);
+  return solid;
+}
+
+function paintShadow(easel: Easel, canvas: SkCanvas, outline: string): void {
+  canvas.save();
+  canvas.clipPath(easel.path(outline), SK.difference, false);
+  canvas.translate(0, SHADOW.drop);
+  easel.draw(canvas, outline, SHADOW);
+  canvas.restore();
+}
+
+/** Hills and a sun in a frame, the common sign for a picture. */
+function pictureSign(window: Box): { path: string; lineWidth: number } {
+  const { x, y } = boxCentre(window);
+  const unit = Math.min(44, window.width / 5, window.height / 5);
+  const frame = { x: x - unit, y: y - 0.8 * unit, width: 2 * unit, height: 1.6 * unit };
+  const hills = path`M${x - unit} ${y + 0.5 * unit}l${0.6 * unit} ${-0.6 * unit}l${0.55 * unit} ${0.55 * unit}l${0.3 * unit} ${-0.25 * unit}l${0.55 * unit} ${0.4 * unit}`;
+  const sun = circlePath({ x: x + 0.42 * unit, y: y - 0.3 * unit }, 0.16 * unit);
+  return { path: roundedBoxPath(frame, unit / 5) + hills + sun, lineWidth: unit / 11 };
+}
+
+function paintStandIn(
+  easel: Easel,
+  canvas: SkCanvas,
+  { opening, window }: PictureFrame,
+  isSlot: boolean,
+): void {
+  const sign = pictureSign(window);
+  easel.draw(canvas, opening, { colour: GUIDE_COLOUR, alpha: 0.12 });
+  if (isSlot) easel.draw(canvas, opening, { colour: GUIDE_COLOUR, alpha: 0.6, lineWidth: 3, dash: 11 });
+  easel.draw(canvas, sign.path, {
+    colour: GUIDE_COLOUR,
+    alpha: isSlot ? 0.7 : 0.3,
+    lineWidth: sign.lineWidth,
+  });
+}
+
+export function paintPicture(
+  easel: Easel,
+  canvas: SkCanvas,
+  { kind, payload }: ElementOf<'sticker' | 'image'>,
+  options: PaintOptions,
+): void {
+  const isSlot = !pictureName(payload);
+  if (isSlot && !options.guides) return;
+  const image = isSlot ? undefined : options.picture?.(payload);
+  const frame = pictureFrame(payload);
+  const hasPaper = frame.opening !== frame.outline;
+
+  if (hasPaper || (kind === 'image' && image && hasSolidCorners(image)))
+    paintShadow(easel, canvas, frame.outline);
+  if (hasPaper) easel.draw(canvas, frame.outline, { colour: PHOTO_PAPER });
+  if (!image) return paintStandIn(easel, canvas, frame, isSlot);
+
+  const part = shownPart({ width: image.width(), height: image.height() }, frame.window, payload.crop);
+  canvas.save();
+  if (payload.edge === 'torn' || payload.edge === 'circle') {
+    canvas.clipPath(easel.path(frame.opening), SK.intersect, true);
+  }
+  easel.withPaint({ colour: '#000000' }, (paint) =>
+    canvas.drawImageRectOptions(image, part, frame.window, SK.linear, SK.nearestMipmap, paint),
+  );
+  canvas.restore();
+}

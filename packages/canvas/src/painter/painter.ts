@@ -1,0 +1,89 @@
+import type { Background, PageElement, TextPayload } from '@junk-journal/records';
+import { byStacking } from '@junk-journal/rules';
+import type { SkCanvas } from '@shopify/react-native-skia';
+import type { InkPiece, InkTrail } from '../brushes/ink-trail';
+import { isTinting } from '../brushes/recipes';
+import type { Size } from '../geometry/box';
+import { PAGE_BOX, paintedBox } from '../geometry/element-box';
+import { placementMatrix } from '../geometry/matrix';
+import { paperMarkings } from '../geometry/paper';
+import { boxPath } from '../geometry/path-data';
+import { Easel } from './easel';
+import type { FontFamily } from './fonts';
+import { InkPainter } from './ink-painter';
+import type { PaintOptions } from './paint-options';
+import { paintPicture } from './paint-picture';
+import { paintShape } from './paint-shape';
+import { measureText, paintText } from './paint-text';
+import { SK, type SkiaApi } from './skia-values';
+import { Typesetter } from './typesetter';
+
+export interface PageContent {
+  background: Background;
+  elements: readonly PageElement[];
+}
+
+/** Paints in page units on any Skia canvas. It keeps bounded caches, so a program needs only one. */
+export class Painter {
+  private readonly easel: Easel;
+  private readonly ink: InkPainter;
+  private readonly typesetter: Typesetter;
+
+  constructor(readonly skia: SkiaApi) {
+    this.easel = new Easel(skia);
+    this.ink = new InkPainter(this.easel);
+    this.typesetter = new Typesetter(skia);
+  }
+
+  addFont(family: FontFamily, bytes: Uint8Array): void {
+    this.typesetter.addFont(family, bytes);
+  }
+
+  /** The box that a text needs. Its width is kept unless it hugs its words. */
+  measureText(payload: Omit<TextPayload, 'height'>): Size {
+    return measureText(this.typesetter, payload);
+  }
+
+  paintPaper(canvas: SkCanvas, background: Background): void {
+    this.easel.draw(canvas, boxPath(PAGE_BOX), { colour: background.colour });
+    const markings = paperMarkings(background);
+    if (!markings) return;
+    this.easel.draw(canvas, markings.path, { colour: background.lineColour, lineWidth: markings.lineWidth });
+  }
+
+  paintElement(canvas: SkCanvas, element: PageElement, options: PaintOptions = {}): void {
+    const { pass = 'whole', guides = false } = options;
+    if (pass === 'tint' && !isTinting(element)) return;
+    const [a, b, c, d, e, f] = placementMatrix(element);
+    canvas.save();
+    canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
+    if (element.kind === 'stroke') {
+      this.ink.paintStroke(canvas, element.payload, element.opacity, pass);
+    } else {
+      this.easel.faded(canvas, element.opacity, paintedBox(element), () => {
+        if (element.kind === 'text') paintText(this.easel, this.typesetter, canvas, element.payload, guides);
+        else if (element.kind === 'shape') paintShape(this.easel, this.typesetter, canvas, element);
+        else paintPicture(this.easel, canvas, element, options);
+      });
+    }
+    canvas.restore();
+  }
+
+  /** In stacking order, whatever order they come in. */
+  paintElements(canvas: SkCanvas, elements: readonly PageElement[], options?: PaintOptions): void {
+    for (const element of [...elements].sort(byStacking)) this.paintElement(canvas, element, options);
+  }
+
+  paintPage(canvas: SkCanvas, { background, elements }: PageContent, options?: PaintOptions): void {
+    canvas.save();
+    canvas.clipRect(PAGE_BOX, SK.intersect, false);
+    this.paintPaper(canvas, background);
+    this.paintElements(canvas, elements, options);
+    canvas.restore();
+  }
+
+  /** Paints some pieces of a pen-down that is still growing, in the coordinates of its points. */
+  paintLiveInk(canvas: SkCanvas, trail: InkTrail, pieces: readonly InkPiece[]): void {
+    this.ink.paintPieces(canvas, trail, pieces);
+  }
+}

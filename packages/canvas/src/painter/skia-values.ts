@@ -1,0 +1,70 @@
+import type {
+  AlphaType,
+  BlendMode,
+  BlurStyle,
+  ClipOp,
+  ColorType,
+  FillType,
+  FilterMode,
+  MipmapMode,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  TextAlign,
+  TextDirection,
+  TileMode,
+} from '@shopify/react-native-skia';
+
+export type SkiaApi = typeof Skia;
+
+interface SkiaValues {
+  sourceIn: BlendMode.SrcIn;
+  modulate: BlendMode.Modulate;
+  multiply: BlendMode.Multiply;
+  stroke: PaintStyle.Stroke;
+  roundCap: StrokeCap.Round;
+  roundJoin: StrokeJoin.Round;
+  evenOdd: FillType.EvenOdd;
+  intersect: ClipOp.Intersect;
+  difference: ClipOp.Difference;
+  normalBlur: BlurStyle.Normal;
+  repeat: TileMode.Repeat;
+  linear: FilterMode.Linear;
+  noMipmap: MipmapMode.None;
+  nearestMipmap: MipmapMode.Nearest;
+  rgba: ColorType.RGBA_8888;
+  premultiplied: AlphaType.Premul;
+  unpremultiplied: AlphaType.Unpremul;
+  left: TextAlign.Left;
+  right: TextAlign.Right;
+  center: TextAlign.Center;
+  rtl: TextDirection.RTL;
+  ltr: TextDirection.LTR;
+}
+
+/** Skia's enums cannot be imported without starting it. The compiler checks each number against its member. */
+export const SK: SkiaValues = {
+  sourceIn: 5,
+  modulate: 13,
+  multiply: 24,
+  stroke: 1,
+  roundCap: 1,
+  roundJoin: 1,
+  evenOdd: 1,
+  intersect: 1,
+  difference: 0,
+  normalBlur: 0,
+  repeat: 1,
+  linear: 1,
+  noMipmap: 0,
+  nearestMipmap: 1,
+  rgba: 4,
+  premultiplied: 2,
+  unpremultiplied: 3,
+  left: 0,
+  right: 1,
+  center: 2,
+  rtl: 0,
+  ltr: 1,
+};
