@@ -15,6 +15,7 @@ const environmentSchema = z.object({
   CORS_ORIGINS: listSchema.default([]),
   TRUST_PROXY: listSchema.default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+  DRAW_AHEAD: z.stringbool().default(true),
 });
 
 export function readSettings(environment: NodeJS.ProcessEnv = process.env) {
@@ -36,6 +37,8 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env) {
     /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
     trustedProxies: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL,
+    /** Whether the catalogue's thumbnails are drawn in the background, before anybody asks for them. */
+    drawAhead: env.DRAW_AHEAD,
     passwordCost: 11,
     signInsPerMinute: 20,
     recordBytesPerAccount: 2_000_000_000,

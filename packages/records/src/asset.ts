@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countSchema, idSchema, instantSchema } from './basics';
+import { listingOf, pagingQuerySchema } from './listing';
 
 export const assetSchema = z.object({
   id: idSchema,
@@ -18,3 +19,22 @@ export const assetSchema = z.object({
 });
 
 export type Asset = z.infer<typeof assetSchema>;
+
+export const assetQuerySchema = pagingQuerySchema.extend({
+  q: z.string().max(200).default(''),
+  type: assetSchema.shape.type.optional(),
+  category: z.string().optional(),
+  /** `featured` is the browsing order, or the best match first when there is a `q`. */
+  sort: z.enum(['featured', 'newest', 'name']).default('featured'),
+});
+
+export type AssetQuery = z.infer<typeof assetQuerySchema>;
+
+export const assetListingSchema = listingOf(assetSchema);
+
+/** Every listed asset. `items` is null when the caller already has this version. */
+export const wholeCatalogueSchema = z.object({ version: z.string(), items: z.array(assetSchema).nullable() });
+
+export const assetSizeSchema = z.enum(['full', 'thumb']);
+
+export type AssetSize = z.infer<typeof assetSizeSchema>;

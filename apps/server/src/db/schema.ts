@@ -1,2 +1,3 @@
 export * from './tables/accounts';
+export * from './tables/assets';
 export * from './tables/sync';

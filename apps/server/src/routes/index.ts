@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { assetResource } from './assets';
 import { authResource } from './auth';
 import { mediaResource } from './media';
 import { serviceResource } from './service';
@@ -6,6 +7,7 @@ import { serviceResource } from './service';
 /** Each is served under /api, behind the access check. */
 export const RESOURCES: FastifyPluginAsyncZod[] = [
   // One a line.
+  assetResource,
   authResource,
   mediaResource,
   serviceResource,

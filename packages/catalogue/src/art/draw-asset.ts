@@ -1,10 +1,9 @@
+import type { AssetSize } from '@junk-journal/records';
 import sharp from 'sharp';
 import { ENTRIES_BY_ID, STICKER_MARGIN } from './assets';
 import { shadowed } from './kit/finishes';
 import { randomFrom } from './kit/random';
 import { tag } from './kit/svg';
-
-export type AssetSize = 'full' | 'thumb';
 
 /** The longer side of a thumbnail, in pixels. */
 export const THUMB_SIDE = 288;

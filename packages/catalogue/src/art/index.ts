@@ -1,2 +1,2 @@
 export { BUILT_IN_ASSETS, isBuiltInAsset } from './assets';
-export { drawAsset, THUMB_SIDE, type AssetSize } from './draw-asset';
+export { drawAsset, THUMB_SIDE } from './draw-asset';
