@@ -32,7 +32,8 @@ function sampleAfter(last: Sample, [x, y, pressure]: StrokePoint): Sample {
 export class InkTrail {
   /** The first point. Path data is relative to it, so it is the same in whichever element the ink ends up. */
   readonly origin: Point;
-  readonly sealed: InkPiece[] = [];
+  private readonly sealed: InkPiece[] = [];
+  private tail: InkPiece | undefined;
   private readonly spacing: number;
   private open: Sample[];
   private last: Sample;
@@ -64,12 +65,14 @@ export class InkTrail {
     }
     this.curveStart = curveEnd;
     this.tip = point;
+    this.tail = undefined;
   }
 
-  /** The stretch from the last sealed piece to the pen's tip. */
-  tail(): InkPiece {
+  /** From the start to the pen's tip. A piece that has not changed is the same object as before. */
+  pieces(): InkPiece[] {
     const reachesOn = this.gapTo(this.tip) > this.spacing / 3;
-    return this.trace(reachesOn ? [...this.open, sampleAfter(this.last, this.tip)] : this.open);
+    this.tail ??= this.trace(reachesOn ? [...this.open, sampleAfter(this.last, this.tip)] : this.open);
+    return [...this.sealed, this.tail];
   }
 
   private gapTo([x, y]: StrokePoint): number {

@@ -73,3 +73,19 @@ export function boxContains(box: Box, { x, y }: Point): boolean {
   'worklet';
   return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
 }
+
+/** The smallest box of whole pixels, at so many pixels a unit, that holds a box. */
+export function snapToPixels(box: Box, pixelScale: number): Box {
+  'worklet';
+  // The allowance keeps a box that is already on whole pixels from growing by a rounding error.
+  const x = Math.floor(box.x * pixelScale + 1e-6) / pixelScale;
+  const y = Math.floor(box.y * pixelScale + 1e-6) / pixelScale;
+  const right = Math.ceil((box.x + box.width) * pixelScale - 1e-6) / pixelScale;
+  const bottom = Math.ceil((box.y + box.height) * pixelScale - 1e-6) / pixelScale;
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+export function scaleSize({ width, height }: Size, factor: number): Size {
+  'worklet';
+  return { width: width * factor, height: height * factor };
+}

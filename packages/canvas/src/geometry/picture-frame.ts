@@ -99,3 +99,15 @@ export function imagePointAt(picture: PicturePayload, image: Size, point: Point)
     y: part.y + ((point.y - window.y) / window.height) * part.height,
   };
 }
+
+/** How large the whole image must be, in page units, for its crop to fill the element. */
+export function imageSizeNeeded({ width, height, crop = WHOLE }: PicturePayload, scale: number): Size {
+  return {
+    width: (width * scale) / Math.max(crop.width, 0.001),
+    height: (height * scale) / Math.max(crop.height, 0.001),
+  };
+}
+
+/** How far an image can shrink and still cover `size`. It is never enlarged. */
+export const coverScale = (image: Size, size: Size): number =>
+  Math.min(1, Math.max(size.width / image.width, size.height / image.height));

@@ -41,7 +41,7 @@ export class InkPainter {
   paintStroke(canvas: SkCanvas, stroke: StrokePayload, opacity: number, pass: PaintPass): void {
     let marks = this.settled.get(stroke);
     if (!marks) {
-      marks = inkTrails(stroke).map((trail) => this.markOf(trail, [...trail.sealed, trail.tail()]));
+      marks = inkTrails(stroke).map((trail) => this.markOf(trail, trail.pieces()));
       this.settled.set(stroke, marks);
     }
     for (const mark of marks) this.paintMark(canvas, mark, stroke, stroke.opacity * opacity, pass);

@@ -1,0 +1,32 @@
+import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
+import type { Box, Size } from '../geometry/box';
+import type { SkiaApi } from './skia-values';
+
+/** A clear surface in main memory, which the caller disposes of. A browser allows too few on the GPU. */
+export function makeSurface(skia: SkiaApi, { width, height }: Size): SkSurface {
+  const surface = skia.Surface.Make(Math.max(1, Math.round(width)), Math.max(1, Math.round(height)));
+  if (!surface) throw new Error('There is not enough memory to paint the page');
+  surface.getCanvas().clear(Float32Array.of(0, 0, 0, 0));
+  return surface;
+}
+
+export async function withSurface<Result>(
+  skia: SkiaApi,
+  size: Size,
+  use: (surface: SkSurface) => Result | Promise<Result>,
+): Promise<Result> {
+  const surface = makeSurface(skia, size);
+  try {
+    return await use(surface);
+  } finally {
+    surface.dispose();
+  }
+}
+
+/** The surface's canvas, set so that a region in page units fills it. Call it once for a surface. */
+export function canvasShowing(surface: SkSurface, region: Box): SkCanvas {
+  const canvas = surface.getCanvas();
+  canvas.scale(surface.width() / region.width, surface.height() / region.height);
+  canvas.translate(-region.x, -region.y);
+  return canvas;
+}
