@@ -1,3 +1,4 @@
+export * from './alpha-mask';
 export * from './fonts';
 export * from './paint-options';
 export { textInset, WIDEST_HUGGING_TEXT } from './paint-text';

@@ -1,0 +1,79 @@
+import type { Page } from '@junk-journal/records';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PageThumbnail } from '@/components/page-view';
+import { Button, notifyError, Segments, Text } from '@/components/ui';
+import { reportError } from '@/lib/crash-reports';
+import { messageOf } from '@/lib/message-of';
+import { sharePicture } from '@/lib/share-picture';
+import { shadow, space } from '@/theme';
+import { exportFileName, exportPages, exportSize, type ExportScale } from './export-pages';
+
+interface ExportFormProps {
+  pages: readonly Page[];
+  onDone: () => void;
+}
+
+type Part = 'spread' | 0 | 1;
+
+const PARTS: { value: Part; label: string }[] = [
+  { value: 'spread', label: 'Spread' },
+  { value: 0, label: 'Left page' },
+  { value: 1, label: 'Right page' },
+];
+const SCALES: { value: ExportScale; label: string }[] = [
+  { value: 1, label: '1x' },
+  { value: 2, label: '2x' },
+];
+const PREVIEW_WIDTH = 132;
+
+export function ExportForm({ pages, onDone }: ExportFormProps) {
+  const [part, setPart] = useState<Part>('spread');
+  const [scale, setScale] = useState<ExportScale>(2);
+  const [busy, setBusy] = useState(false);
+  const underWay = useRef<AbortController>(null);
+  useEffect(() => () => underWay.current?.abort(), []);
+
+  const chosen = part === 'spread' || pages.length === 1 ? pages : pages.slice(part, part + 1);
+  const { width, height } = exportSize(chosen.length, scale);
+
+  async function share() {
+    const { signal } = (underWay.current = new AbortController());
+    setBusy(true);
+    try {
+      const bytes = await exportPages(chosen, scale, signal);
+      if (signal.aborted) return;
+      await sharePicture(bytes, exportFileName(chosen));
+      onDone();
+    } catch (error) {
+      if (signal.aborted) return;
+      reportError(error);
+      notifyError(`Export failed. ${messageOf(error)}`);
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  return (
+    <View style={styles.form}>
+      <View style={styles.preview}>
+        {chosen.map((page) => (
+          <PageThumbnail key={page.id} holder={page} width={PREVIEW_WIDTH} />
+        ))}
+      </View>
+      {pages.length > 1 && (
+        <Segments label="What to export" options={PARTS} value={part} onChange={setPart} />
+      )}
+      <Segments label="Scale" options={SCALES} value={scale} onChange={setScale} />
+      <Text variant="small" colour="secondaryText" centred tabular>
+        {`PNG, ${width} × ${height} pixels`}
+      </Text>
+      <Button label="Share PNG" icon="share-outline" busy={busy} onPress={() => void share()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+  preview: { flexDirection: 'row', alignSelf: 'center', marginVertical: space.sm, boxShadow: shadow.page },
+});

@@ -1,0 +1,54 @@
+import {
+  canvasShowing,
+  makeSurface,
+  overlapOfBoxes,
+  scaleSize,
+  ShownInk,
+  snapToPixels,
+  type Box,
+} from '@junk-journal/canvas';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { pixelsOf } from '@/lib/raster.web';
+import { liveInkStyle, type LiveInkProps } from './live-ink-props';
+import { usePainter } from './use-painter';
+
+/** Pen-downs that are still being drawn, or not yet flattened. Only the patch that changed is painted again. */
+export function LiveInk({ ref, brush, region: asked, viewScale, pixelScale }: LiveInkProps) {
+  const painter = usePainter();
+  const view = useRef<HTMLCanvasElement>(null);
+  const [ink] = useState(() => new ShownInk());
+  const region = snapToPixels(asked, pixelScale);
+  const pixels = (units: number) => Math.round(units * pixelScale);
+
+  function repaint(area: Box | null) {
+    const patch = area && overlapOfBoxes(snapToPixels(area, pixelScale), region);
+    const context = view.current?.getContext('2d');
+    if (!patch || !painter || !context) return;
+    const [left, top] = [pixels(patch.x - region.x), pixels(patch.y - region.y)];
+    const touching = ink.within(patch);
+    if (touching.length === 0) return context.clearRect(left, top, pixels(patch.width), pixels(patch.height));
+    const surface = makeSurface(painter.skia, scaleSize(patch, pixelScale));
+    const canvas = canvasShowing(surface, patch);
+    for (const { trail, pieces } of touching) painter.paintLiveInk(canvas, trail, pieces);
+    context.putImageData(pixelsOf(surface), left, top);
+    surface.dispose();
+  }
+
+  useImperativeHandle(ref, () => ({ show: (trails) => repaint(ink.update(trails)) }));
+
+  const paintedFor = useRef('');
+  useLayoutEffect(() => {
+    const shown = [Boolean(painter), region.x, region.y, region.width, region.height, pixelScale].join();
+    if (shown !== paintedFor.current) repaint(region);
+    paintedFor.current = shown;
+  });
+
+  return (
+    <canvas
+      ref={view}
+      width={pixels(region.width)}
+      height={pixels(region.height)}
+      style={liveInkStyle(brush, region, viewScale)}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { PAGE_SIZE, type Background } from '@junk-journal/records';
+import { Image } from 'expo-image';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Paper } from './Paper';
+
+export interface PreviewLayout {
+  /** In points. A page is a third taller than this; content without paper is fitted into a square. */
+  width: number;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+interface PreviewFrameProps extends PreviewLayout {
+  background: Background | undefined;
+  isBlank: boolean;
+  uri: string | undefined;
+  /** Tells a recycled list cell that its last picture belongs to something else. */
+  subject: string;
+}
+
+export function PreviewFrame({ background, isBlank, uri, subject, width, style, testID }: PreviewFrameProps) {
+  const height = background ? (width * PAGE_SIZE.height) / PAGE_SIZE.width : width;
+  return (
+    <View
+      aria-hidden
+      testID={testID}
+      style={[styles.frame, { width, height, backgroundColor: background?.colour }, style]}
+    >
+      {isBlank && background && <Paper background={background} width={width} />}
+      {!isBlank && uri && (
+        <Image
+          source={{ uri }}
+          recyclingKey={subject}
+          contentFit={background ? 'fill' : 'contain'}
+          cachePolicy="none"
+          loading="eager"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden', pointerEvents: 'none' } });

@@ -1,0 +1,19 @@
+import type { Size } from '@junk-journal/canvas';
+import { useLayoutEffect, useRef } from 'react';
+import type { Raster } from '@/lib/raster.web';
+
+interface RasterViewProps extends Size {
+  raster: Raster;
+}
+
+/** A plain canvas: unlike Skia's own view, it takes none of the browser's few WebGL contexts. */
+export function RasterView({ raster, width, height }: RasterViewProps) {
+  const canvas = useRef<HTMLCanvasElement>(null);
+  useLayoutEffect(() => {
+    // A raster that has been disposed of has no width.
+    if (!canvas.current || raster.width === 0) return;
+    Object.assign(canvas.current, { width: raster.width, height: raster.height });
+    canvas.current.getContext('2d')?.drawImage(raster, 0, 0);
+  }, [raster]);
+  return <canvas ref={canvas} style={{ display: 'block', width, height }} />;
+}
