@@ -1,0 +1,26 @@
+const ES_MODULES = [
+  '\\.pnpm',
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@sentry',
+  '@shopify',
+  'standard-navigation',
+  'perfect-freehand',
+  'uuid',
+  'p-limit',
+  'yocto-queue',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')}))`],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };

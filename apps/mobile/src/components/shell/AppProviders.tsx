@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { Toasts } from '@/components/ui/Toasts';
+import { queryClient } from '@/lib/query-client';
+import { palettes, useScheme } from '@/theme';
+
+interface AppProvidersProps {
+  children: ReactNode;
+}
+
+const NAVIGATION_THEMES = {
+  light: navigationTheme(DefaultTheme, 'light'),
+  dark: navigationTheme(DarkTheme, 'dark'),
+};
+
+function navigationTheme(base: typeof DefaultTheme, scheme: keyof typeof palettes): typeof DefaultTheme {
+  const { screen, card, border, text, primaryStrong } = palettes[scheme];
+  return { ...base, colors: { ...base.colors, background: screen, card, border, text, primary: primaryStrong } };
+}
+
+export function AppProviders({ children }: AppProvidersProps) {
+  const scheme = useScheme();
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <OverlayHost>{children}</OverlayHost>
+          <Toasts />
+        </ThemeProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

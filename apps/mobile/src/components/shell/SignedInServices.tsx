@@ -1,0 +1,4 @@
+/** What runs for as long as somebody is signed in, whichever screen shows. */
+export function SignedInServices() {
+  return null;
+}

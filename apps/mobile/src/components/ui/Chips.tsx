@@ -1,0 +1,67 @@
+import { ScrollView, View } from 'react-native';
+import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of many, in a row that scrolls. It brings its own side margins. */
+export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const colour = chosen ? 'primaryStrong' : 'secondaryText';
+        return (
+          <Touchable key={String(option.value)} role="radio" aria-checked={chosen} style={styles.target} onPress={() => onChange(option.value)}>
+            <View style={[styles.chip, chosen && styles.chosen]}>
+              {option.icon && <Icon name={option.icon} size={16} colour={colour} />}
+              <Text variant="label" colour={colour}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { paddingHorizontal: space.lg, gap: space.sm },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  chosen: { backgroundColor: palette.primaryTint, borderColor: palette.primary },
+}));

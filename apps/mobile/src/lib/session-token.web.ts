@@ -1,0 +1,5 @@
+const KEY = 'session-token';
+
+export const readToken = async (): Promise<string | null> => localStorage.getItem(KEY);
+export const storeToken = async (token: string | null): Promise<void> =>
+  token ? localStorage.setItem(KEY, token) : localStorage.removeItem(KEY);

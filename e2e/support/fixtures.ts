@@ -1,0 +1,27 @@
+import { test as base, expect } from '@playwright/test';
+import { createAccount } from './account';
+
+/**
+ * `account` is new for each test. `device(options)` gives a page on a browser profile of its own, signed in to it
+ * and not yet navigated, so that a test can seed the server or set the clock first. An uncaught error fails the test.
+ */
+export const test = base.extend({
+  account: async ({ baseURL }, provide) => provide(await createAccount(baseURL)),
+  device: async ({ browser, account }, provide) => {
+    const contexts = [];
+    const uncaught = [];
+    await provide(async (options = {}) => {
+      const context = await browser.newContext({ storageState: await account.storageState(), ...options });
+      contexts.push(context);
+      context.on('weberror', (error) => uncaught.push(error.error().stack));
+      return context.newPage();
+    });
+    for (const context of contexts) await context.close();
+    expect(uncaught).toEqual([]);
+  },
+});
+
+export { expect };
+
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).tap();

@@ -1,0 +1,5 @@
+import { shell } from './shell';
+
+const server = shell({ stdin: 'ignore' })`tsx watch --clear-screen=false apps/server/src/main.ts`;
+await shell`pnpm --filter @junk-journal/mobile run dev`;
+server.kill();
