@@ -14,7 +14,7 @@ CREATE TABLE "users" (
 	"is_curator" boolean DEFAULT false NOT NULL,
 	"streak_current" integer DEFAULT 0 NOT NULL,
 	"streak_best" integer DEFAULT 0 NOT NULL,
-	"last_daily_date" date,
+	"last_daily_date" text,
 	"timezone" text DEFAULT 'UTC' NOT NULL,
 	"cursor" bigint DEFAULT 0 NOT NULL,
 	"record_bytes" bigint DEFAULT 0 NOT NULL,

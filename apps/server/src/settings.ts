@@ -39,6 +39,8 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env) {
     logLevel: env.LOG_LEVEL,
     /** Whether the catalogue's thumbnails are drawn in the background, before anybody asks for them. */
     drawAhead: env.DRAW_AHEAD,
+    /** One page of a pull ends at whichever comes first. */
+    pullPage: { rows: 1000, bytes: 1_000_000 },
     passwordCost: 11,
     signInsPerMinute: 20,
     recordBytesPerAccount: 2_000_000_000,

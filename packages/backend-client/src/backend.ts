@@ -45,6 +45,9 @@ export function createBackend(options: BackendOptions) {
     pull: (since: number) =>
       request({ method: 'GET', path: '/sync', query: { since }, reply: pullReplySchema }),
 
+    /** One day's page, the visits and the preferences. Its cursor means nothing. */
+    pullDay: (date: string) => request({ method: 'GET', path: `/sync/days/${date}`, reply: pullReplySchema }),
+
     /** Gives the picture's key: `key` where given, else the SHA-256 of its bytes. */
     async uploadMedia(file: UploadFile, key?: string): Promise<string> {
       const body = formWithFile(file);

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 
-export const idSchema = z.uuid();
+/** Lower case only, so that one id has one spelling. */
+export const idSchema = z.uuid().lowercase();
 export const instantSchema = z.iso.datetime();
 /** A calendar date, `YYYY-MM-DD`, in no timezone. */
 export const dateSchema = z.iso.date();

@@ -3,6 +3,7 @@ import { assetResource } from './assets';
 import { authResource } from './auth';
 import { mediaResource } from './media';
 import { serviceResource } from './service';
+import { syncResource } from './sync';
 
 /** Each is served under /api, behind the access check. */
 export const RESOURCES: FastifyPluginAsyncZod[] = [
@@ -11,4 +12,5 @@ export const RESOURCES: FastifyPluginAsyncZod[] = [
   authResource,
   mediaResource,
   serviceResource,
+  syncResource,
 ];

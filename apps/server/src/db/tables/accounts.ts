@@ -1,4 +1,4 @@
-import { bigint, boolean, date, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const instant = () => timestamp({ withTimezone: true });
 export const counter = () => bigint({ mode: 'number' });
@@ -13,7 +13,7 @@ export const users = pgTable('users', {
   isCurator: boolean().notNull().default(false),
   streakCurrent: integer().notNull().default(0),
   streakBest: integer().notNull().default(0),
-  lastDailyDate: date(),
+  lastDailyDate: text(),
   timezone: text().notNull().default('UTC'),
   /** The number of the last synced row written. Raised only under this row's lock. */
   cursor: counter().notNull().default(0),

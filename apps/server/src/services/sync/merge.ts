@@ -1,0 +1,62 @@
+import type { PendingChange, PushReply } from '@junk-journal/records';
+import { mediaKeyOf, streakOf } from '@junk-journal/rules';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { users, type UserRow } from '../../db/schema';
+import type { Settings } from '../../settings';
+import { claimMedia } from '../media';
+import { applyElementChange } from './element-change';
+import { applyRecordChange } from './record-change';
+import { Refused } from './refusals';
+import { RowSet } from './row-set';
+
+function mediaKeysOf({ body }: PendingChange): string[] {
+  const key = mediaKeyOf('record' in body ? body.record : 'fields' in body ? body.fields : {});
+  return key ? [key] : [];
+}
+
+async function cacheStreak(tx: Db, rows: RowSet): Promise<void> {
+  const { current, best, lastDate } = streakOf(
+    (await rows.outlines('visit', null)).flatMap(({ date }) => date ?? []),
+  );
+  await tx
+    .update(users)
+    .set({ streakCurrent: current, streakBest: best, lastDailyDate: lastDate })
+    .where(eq(users.id, rows.user.id));
+}
+
+/** Merges changes in order, each once. The caller holds the user's lock in `tx`. */
+export async function mergeChanges(
+  tx: Db,
+  settings: Settings,
+  user: UserRow,
+  changes: readonly PendingChange[],
+): Promise<PushReply> {
+  const rows = new RowSet(tx, user);
+  await rows.loadReceipts(changes.map(({ id }) => id));
+  const fresh = changes.filter(({ id }) => !rows.hasReceipt(id));
+  await rows.load(fresh.flatMap(({ entityId, pageId }) => (pageId ? [entityId, pageId] : [entityId])));
+
+  const refused: PushReply['refused'] = [];
+  const keptBothOn = new Set<string>();
+  const isFull = user.recordBytes >= settings.recordBytesPerAccount;
+  for (const change of fresh) {
+    if (rows.hasReceipt(change.id)) continue;
+    const { body, pageId } = change;
+    try {
+      if (isFull && 'record' in body) throw new Refused('storage-limit', 'Your account’s storage is full');
+      if (!pageId) await applyRecordChange(rows, change);
+      else if (await applyElementChange(rows, change)) keptBothOn.add(pageId);
+      // A write that was replaced before it was acknowledged may still be on its way.
+      for (const id of [change.id, ...(body.type === 'write' ? body.replaces : [])]) rows.addReceipt(id);
+    } catch (error) {
+      if (!(error instanceof Refused)) throw error;
+      refused.push({ changeId: change.id, code: error.code, message: error.message });
+    }
+  }
+
+  if (fresh.some(({ entity }) => entity === 'visit')) await cacheStreak(tx, rows);
+  await rows.write();
+  const usedKeys = new Set(changes.filter(({ id }) => rows.hasReceipt(id)).flatMap(mediaKeysOf));
+  return { refused, keptBothOn: [...keptBothOn], missingMedia: await claimMedia(tx, user.id, [...usedKeys]) };
+}

@@ -1,0 +1,80 @@
+import type { Gone } from '@junk-journal/records';
+import { dailyJournalId, dailyPageId } from '@junk-journal/rules';
+import { and, eq, gt, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { syncedRows, type UserRow } from '../../db/schema';
+import { builtOnce } from '../../lib/prepared';
+import type { Settings } from '../../settings';
+import { toUser } from '../accounts';
+
+const { ownerId, id, entity, parentId, seq, record, binnedAt, bytes } = syncedRows;
+
+/** A row's record as it is stored, or null where a device should forget it. */
+const sentRecord = sql<string | null>`
+  case when ${entity} <> 'element' or ${binnedAt} is null then ${record}::text end`;
+
+type SentRow = Pick<Gone, 'entity' | 'id'> & { parentId: string | null; json: string | null };
+
+/** A `PullReply` as text. Records go out as they are stored, unparsed. */
+function replyText(found: SentRow[], user: UserRow, position: { cursor: number; more: boolean }): string {
+  const rows = found.flatMap((row) => (row.json ? `{"entity":"${row.entity}","record":${row.json}}` : []));
+  const gone = found
+    .filter((row) => !row.json)
+    .map((row): Gone => ({
+      entity: row.entity,
+      id: row.id,
+      pageId: row.entity === 'element' ? row.parentId : null,
+    }));
+  return `{"rows":[${rows.join()}],${JSON.stringify({ gone, ...position, user: toUser(user) }).slice(1)}`;
+}
+
+const rowsSince = builtOnce((db) => {
+  const bytesBefore = sql<number>`sum(${bytes}) over (order by ${seq}) - ${bytes}`.as('bytes_before');
+  const hasNext = sql<boolean>`lead(${seq}) over (order by ${seq}) is not null`.as('has_next');
+  const next = db
+    .select({ id, entity, parentId, seq, record, binnedAt, bytesBefore, hasNext })
+    .from(syncedRows)
+    .where(and(eq(ownerId, sql.placeholder('ownerId')), gt(seq, sql.placeholder('since'))))
+    .orderBy(seq)
+    .limit(sql.placeholder('rows'))
+    // Named as the table, so that `sentRecord` reads from it: only what is sent gets unpacked.
+    .as('synced_rows');
+  return db
+    .select({
+      id: next.id,
+      entity: next.entity,
+      parentId: next.parentId,
+      seq: next.seq,
+      json: sentRecord,
+      more: next.hasNext,
+    })
+    .from(next)
+    .where(lt(next.bytesBefore, sql.placeholder('bytes')))
+    .orderBy(next.seq)
+    .prepare('rows_since');
+});
+
+/** The next page of what has changed, in the order in which it changed. */
+export async function pull(db: Db, { pullPage }: Settings, user: UserRow, cursor: number): Promise<string> {
+  // Only a server restored from a back-up is behind a device, which then has to read everything again.
+  const since = cursor > user.cursor ? 0 : cursor;
+  const found = await rowsSince(db).execute({ ownerId: user.id, since, ...pullPage });
+  const last = found.at(-1);
+  return replyText(found, user, { cursor: last?.seq ?? since, more: last?.more ?? false });
+}
+
+/** What a device needs for one day ahead of a long pull: its page, the visits and the preferences. */
+export async function pullDay(db: Db, user: UserRow, date: string): Promise<string> {
+  const journalId = dailyJournalId(user.id);
+  const pageId = dailyPageId(journalId, date);
+  const needed = or(
+    inArray(id, [journalId, pageId]),
+    and(eq(entity, 'element'), eq(parentId, pageId)),
+    and(inArray(entity, ['visit', 'preferences']), isNull(parentId)),
+  );
+  const found = await db
+    .select({ id, entity, parentId, json: sentRecord })
+    .from(syncedRows)
+    .where(and(eq(ownerId, user.id), needed));
+  return replyText(found, user, { cursor: 0, more: true });
+}

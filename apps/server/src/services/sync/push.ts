@@ -1,0 +1,40 @@
+import {
+  pendingChangeSchema,
+  type PendingChange,
+  type PushReply,
+  type pushRequestSchema,
+  type Refusal,
+} from '@junk-journal/records';
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Db } from '../../db/database';
+import { users } from '../../db/schema';
+import type { Settings } from '../../settings';
+import { underUserLock } from '../user-lock';
+import { mergeChanges } from './merge';
+import { describeIssue } from './refusals';
+
+const TIMEZONE = /^[\w+\-:/]+$/;
+
+export async function push(
+  db: Db,
+  settings: Settings,
+  userId: string,
+  { changes, timezone }: z.infer<typeof pushRequestSchema>,
+): Promise<PushReply> {
+  const wellFormed: PendingChange[] = [];
+  const malformed: Refusal[] = [];
+  for (const change of changes) {
+    const { data, error } = pendingChangeSchema.safeParse(change);
+    if (error) malformed.push({ changeId: change.id, code: 'invalid', message: describeIssue(error) });
+    else wellFormed.push(data);
+  }
+
+  const reply = await underUserLock(db, userId, async (tx, user) => {
+    if (timezone && timezone !== user.timezone && TIMEZONE.test(timezone)) {
+      await tx.update(users).set({ timezone }).where(eq(users.id, userId));
+    }
+    return mergeChanges(tx, settings, user, wellFormed);
+  });
+  return { ...reply, refused: [...malformed, ...reply.refused] };
+}
