@@ -51,6 +51,7 @@ export class ChangeQueue {
   }
 
   append(changes: readonly PendingChange[]): void {
+    for (const change of changes) this.redirectHeldPage(change);
     for (const entry of splitBySize(changes.map((change) => this.absorbingEarlierWrite(change)))) {
       this.lastOrder += 1;
       // The change id keeps two tabs' keys apart.
@@ -89,6 +90,17 @@ export class ChangeQueue {
     if (entry.length > 0) this.entries.set(key, entry);
     else this.entries.delete(key);
     this.unsavedKeys.add(key);
+  }
+
+  /** A page that its journal had no room for is offered to the journal that it has since been moved to. */
+  private redirectHeldPage({ entityId, body: move }: PendingChange): void {
+    if (move.type !== 'move') return;
+    this.revise((queued) => {
+      const { change, refusal } = queued;
+      if (!refusal || change.entityId !== entityId || change.body.type !== 'add') return queued;
+      const record = { ...change.body.record, journalId: move.journalId };
+      return { refusal, change: { ...change, body: { ...change.body, record } } };
+    });
   }
 
   /** Handwriting rewrites one element at each pen-up; keeping only the last write keeps the queue linear. */

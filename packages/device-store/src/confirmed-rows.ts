@@ -1,8 +1,10 @@
 import type { IndexEntity, IndexRecord, PageElement, PullReply } from '@junk-journal/records';
 import { byStacking } from '@junk-journal/rules';
-import { readCursor, writeCursor } from './meta';
+import { readPosition, writePosition } from './meta';
 import { FOLDERS, jsonWrite, readJson, type KeyValueStorage, type Write } from './storage';
 import { holderOf, TablesDraft, tablesFrom, type Tables, type View } from './view';
+
+export type PulledPage = Omit<PullReply, 'user'>;
 
 interface IndexRow {
   entity: IndexEntity;
@@ -12,6 +14,7 @@ interface IndexRow {
 /** The rows that the server has sent. Only the index and the loaded holders are in memory. */
 export class ConfirmedRows implements View {
   cursor = -1;
+  seen = 0;
   tables: Tables = tablesFrom(() => new Map());
   readonly elements = new Map<string, readonly PageElement[]>();
 
@@ -19,7 +22,7 @@ export class ConfirmedRows implements View {
 
   /** Reads again if the stored cursor has moved, as it does when another tab pulls. */
   async catchUp(): Promise<void> {
-    const cursor = await readCursor(this.storage);
+    const { cursor, seen } = await readPosition(this.storage);
     if (cursor === this.cursor) return;
     const rows = [...(await readJson<IndexRow>(this.storage, FOLDERS.index)).values()];
     for (const holderId of [...this.elements.keys()]) await this.load(holderId);
@@ -28,6 +31,7 @@ export class ConfirmedRows implements View {
         new Map(rows.filter((row) => row.entity === entity).map(({ record }) => [record.id, record])),
     );
     this.cursor = cursor;
+    this.seen = seen;
   }
 
   async read(holderId: string): Promise<PageElement[]> {
@@ -40,7 +44,7 @@ export class ConfirmedRows implements View {
   }
 
   /** Rows first and the cursor last: a crash in between only repeats the pull. */
-  async absorb({ rows, gone, cursor }: Pick<PullReply, 'rows' | 'gone' | 'cursor'>): Promise<void> {
+  async absorb({ rows, gone, cursor, more }: PulledPage): Promise<void> {
     if (cursor === this.cursor && rows.length + gone.length === 0) return;
     const draft = new TablesDraft(this.tables);
     const writes: Write[] = [];
@@ -70,7 +74,9 @@ export class ConfirmedRows implements View {
     }
 
     await this.storage.write(writes);
-    await writeCursor(this.storage, cursor);
+    const seen = more ? this.seen : cursor;
+    await writePosition(this.storage, { cursor, seen });
+    this.seen = seen;
     this.cursor = cursor;
     this.tables = draft.tables;
     for (const [holderId, arrived] of arrivals) {

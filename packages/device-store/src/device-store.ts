@@ -1,16 +1,10 @@
-import {
-  HOLDER_ENTITIES,
-  type PageElement,
-  type PendingChange,
-  type PullReply,
-  type Refusal,
-} from '@junk-journal/records';
+import { HOLDER_ENTITIES, type PageElement, type PendingChange, type Refusal } from '@junk-journal/records';
 import type { Edit } from '@junk-journal/rules';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ChangeQueue, type QueuedChange } from './change-queue';
 import { bodiesFor, targetOf } from './changes-for';
-import { ConfirmedRows } from './confirmed-rows';
+import { ConfirmedRows, type PulledPage } from './confirmed-rows';
 import { layOver } from './lay-over';
 import { readDeviceId } from './meta';
 import { PictureKeeper } from './picture-keeper';
@@ -79,6 +73,11 @@ export class DeviceStore {
 
   get cursor(): number {
     return this.confirmed.cursor;
+  }
+
+  /** False until a whole pull has brought the account's history. */
+  get hasHistory(): boolean {
+    return this.confirmed.seen > 0;
   }
 
   /** Shows an action at once and saves it in one write. Never rejects: see `saveFailure`. */
@@ -157,7 +156,7 @@ export class DeviceStore {
   }
 
   /** Stores one page of a pull. */
-  absorb(reply: Pick<PullReply, 'rows' | 'gone' | 'cursor'>): Promise<void> {
+  absorb(reply: PulledPage): Promise<void> {
     return this.inTurn(async () => {
       const { cursor } = this;
       await this.confirmed.absorb(reply);
@@ -205,7 +204,9 @@ export class DeviceStore {
   private changesFor(action: readonly Edit[]): PendingChange[] {
     const { tables, queue } = this.snapshot;
     const at = (this.parts.now?.() ?? new Date()).toISOString();
-    const seen = queue.find(({ refusal }) => !refusal)?.change.seen ?? this.cursor;
+    // A queued change can hide what was pulled after it. A held move hides the page that is still in its old journal.
+    const oldest = queue.find(({ change, refusal }) => !refusal || change.body.type === 'move');
+    const seen = oldest?.change.seen ?? this.confirmed.seen;
     const versions = new Map<string, number>();
     return action.flatMap((edit) => {
       const target = targetOf(edit);

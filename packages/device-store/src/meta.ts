@@ -19,8 +19,15 @@ export async function readDeviceId(storage: KeyValueStorage, newId: () => string
   return identity.device;
 }
 
-export const readCursor = async (storage: KeyValueStorage): Promise<number> =>
-  (await readJson<number>(storage, FOLDERS.meta)).get('cursor') ?? 0;
+export interface Position {
+  /** Where the next pull starts. */
+  cursor: number;
+  /** Where the last whole pull ended. Part-way through one, an older row may still be to come under a newer number. */
+  seen: number;
+}
 
-export const writeCursor = (storage: KeyValueStorage, cursor: number): Promise<void> =>
-  storage.write([jsonWrite(FOLDERS.meta, 'cursor', cursor)]);
+export const readPosition = async (storage: KeyValueStorage): Promise<Position> =>
+  (await readJson<Position>(storage, FOLDERS.meta)).get('position') ?? { cursor: 0, seen: 0 };
+
+export const writePosition = (storage: KeyValueStorage, position: Position): Promise<void> =>
+  storage.write([jsonWrite(FOLDERS.meta, 'position', position)]);

@@ -1,0 +1,115 @@
+import { BackendFailure } from '@junk-journal/backend-client';
+import type { PendingChange, PushReply, User } from '@junk-journal/records';
+import { localDate } from '@junk-journal/rules';
+import { BATCH_LENGTH, firstBatch } from './batches';
+import { overtaken, releasable } from './held';
+import type { OutboxParts } from './parts';
+
+const SHORTEST_BATCH_LENGTH = 10_000;
+/** Refusals of a whole push that blame what it held, not the connection. */
+const BAD_BODY_CODES = ['invalid', 'too-large', 'http-413'];
+
+/** Pushes the queue and pulls the account's rows, in the order that makes a crash at any point safe. */
+export class Exchange {
+  /** Merged by the server, but queued until a whole pull has brought the result. */
+  private readonly accepted = new Set<string>();
+  private readonly keptBothOn = new Set<string>();
+  private batchLength = BATCH_LENGTH;
+  private hasToday = false;
+  private lastRelease = '';
+
+  constructor(private readonly parts: OutboxParts) {}
+
+  unsent(): PendingChange[] {
+    return this.parts.store.snapshot.queue.flatMap(({ change, refusal }) =>
+      refusal || this.accepted.has(change.id) ? [] : change,
+    );
+  }
+
+  async run(): Promise<void> {
+    const user = await this.pushAndPull();
+    if (await this.releaseHeld(user)) await this.pushAndPull();
+  }
+
+  /** Pushes between the pages of a pull, so that new work never waits for old history. */
+  private async pushAndPull(): Promise<User> {
+    const { store, backend, onUser } = this.parts;
+    for (;;) {
+      await this.pushUnsent();
+      const page = await backend.pull(store.cursor);
+      await store.absorb(page);
+      onUser?.(page.user);
+      if (!page.more) {
+        await this.dropAccepted();
+        return page.user;
+      }
+      if (!store.hasHistory && !this.hasToday) {
+        // Rows come oldest first, so on a new device today's would come last.
+        await store.absorb({ ...(await backend.pullDay(localDate())), cursor: page.cursor });
+        this.hasToday = true;
+      }
+    }
+  }
+
+  private async pushUnsent(): Promise<void> {
+    // Only what is queued now: steady editing must not keep the pull waiting.
+    const due = new Set(this.unsent().map(({ id }) => id));
+    for (let unsent = this.unsent(); due.has(unsent[0]?.id ?? ''); unsent = this.unsent()) {
+      const batch = firstBatch(unsent, this.batchLength);
+      try {
+        await this.send(batch);
+        this.batchLength = Math.min(this.batchLength * 2, BATCH_LENGTH);
+      } catch (error) {
+        this.batchLength = Math.max(this.batchLength / 2, SHORTEST_BATCH_LENGTH);
+        throw error;
+      }
+    }
+  }
+
+  /** A batch that is refused whole is halved until the change to blame is alone. */
+  private async send(batch: PendingChange[]): Promise<void> {
+    const { store, backend, timezone } = this.parts;
+    try {
+      await this.takeReply(batch, await backend.push(batch, timezone?.()));
+    } catch (error) {
+      if (!(error instanceof BackendFailure && BAD_BODY_CODES.includes(error.code))) throw error;
+      if (batch.length === 1) {
+        return store.hold(batch.map(({ id }) => ({ changeId: id, code: 'invalid', message: error.message })));
+      }
+      await this.send(batch.slice(0, batch.length / 2));
+      await this.send(batch.slice(batch.length / 2));
+    }
+  }
+
+  private async takeReply(batch: PendingChange[], { refused, keptBothOn, missingMedia }: PushReply) {
+    const { store } = this.parts;
+    for (const key of missingMedia) {
+      const isListed = store.pictures.state.getState().awaitingUpload.has(key);
+      if (!isListed && (await store.pictures.has(key))) await store.pictures.setAwaitingUpload(key, true);
+    }
+    if (refused.length > 0) await store.hold(refused);
+    for (const { id } of batch) this.accepted.add(id);
+    for (const { changeId } of refused) this.accepted.delete(changeId);
+    for (const holderId of keptBothOn) this.keptBothOn.add(holderId);
+  }
+
+  private async dropAccepted(): Promise<void> {
+    const { store, onKeptBoth } = this.parts;
+    if (this.accepted.size > 0)
+      await store.drop([...this.accepted, ...overtaken(store.snapshot.queue, this.accepted)]);
+    this.accepted.clear();
+    if (this.keptBothOn.size > 0) onKeptBoth?.([...this.keptBothOn]);
+    this.keptBothOn.clear();
+  }
+
+  /** The same changes are offered once for each state of the account, in case the server counts differently. */
+  private async releaseHeld({ isPremium }: User): Promise<boolean> {
+    const { store } = this.parts;
+    const ids = releasable(store.snapshot, isPremium);
+    const release = [store.cursor, isPremium, ...ids].join();
+    if (ids.size === 0 || release === this.lastRelease) return false;
+    this.lastRelease = release;
+    await store.release(({ changeId }) => ids.has(changeId));
+    return true;
+  }
+}
