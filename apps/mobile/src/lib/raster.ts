@@ -1,4 +1,4 @@
-import { coverScale, SK, withSurface, type Size, type SkiaApi } from '@junk-journal/canvas';
+import { coverScale, shrinkImage, type Size, type SkiaApi } from '@junk-journal/canvas';
 import { ImageFormat, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 import { fromByteArray } from 'base64-js';
 
@@ -24,21 +24,9 @@ export function encodeSurface(surface: SkSurface, encoding: Encoding): Promise<U
 export async function decodePicture(skia: SkiaApi, bytes: Uint8Array, size: Size): Promise<SkImage> {
   const full = skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(bytes));
   if (!full) throw new Error('The picture could not be read');
-  const whole = { x: 0, y: 0, width: full.width(), height: full.height() };
-  const scale = coverScale(whole, size);
-  try {
-    return await withSurface(
-      skia,
-      { width: whole.width * scale, height: whole.height * scale },
-      (surface) => {
-        const target = { x: 0, y: 0, width: surface.width(), height: surface.height() };
-        surface.getCanvas().drawImageRectOptions(full, whole, target, SK.linear, SK.nearestMipmap);
-        return surface.makeImageSnapshot();
-      },
-    );
-  } finally {
-    full.dispose();
-  }
+  const image = shrinkImage(skia, full, coverScale({ width: full.width(), height: full.height() }, size));
+  full.dispose();
+  return image;
 }
 
 /** An address for an `Image`, good until it is released. */

@@ -11,11 +11,11 @@ interface Grain {
 }
 
 export const GRAINS = {
-  graphite: { scale: 0.9, catches: [0.22, 0.66] },
-  'graphite-dust': { scale: 0.9, catches: [0.44, 0.74] },
-  chalk: { scale: 1.5, catches: [0.33, 0.52] },
-  'chalk-edge': { scale: 1.5, catches: [0.48, 0.6] },
-  'chalk-dust': { scale: 1.5, catches: [0.63, 0.74] },
+  graphite: { scale: 0.8, catches: [0.1, 0.72] },
+  'graphite-dust': { scale: 0.8, catches: [0.36, 0.8] },
+  chalk: { scale: 1.3, catches: [0.27, 0.52] },
+  'chalk-edge': { scale: 1.3, catches: [0.44, 0.62] },
+  'chalk-dust': { scale: 1.3, catches: [0.63, 0.74] },
 } as const satisfies Record<string, Grain>;
 
 export type GrainName = keyof typeof GRAINS;

@@ -1,46 +1,46 @@
 import type { Brush, ElementContent } from '@junk-journal/records';
 import type { BrushRecipe } from './brush';
-import { bristles, centreLine, chiselNib, roundNib, shifted } from './traces';
+import { bristles } from './bristles';
+import { centreLine, chiselNib, roundNib, shifted } from './traces';
 
-const oilBody = roundNib({ width: 0.88, thinning: 0.5, waver: 0.06 });
-const oilRidges = bristles({ name: 4, count: 5, spread: 0.38, contact: 0.45 });
+const oilHairs = bristles({ name: 1, count: 11, spread: 0.47, contact: 0.92, fray: 0.42 });
+const oilRidges = bristles({ name: 2, count: 6, spread: 0.42, contact: 0.42, fray: 0.25 });
+const oilStreaks = (name: number, count: number) => bristles({ name, count, spread: 0.4, contact: 0.5, fray: 0.2 });
 
 export const BRUSH_RECIPES: Record<Brush, BrushRecipe> = {
   pen: { coats: [{ trace: roundNib({ width: 1, thinning: 0.6 }) }] },
-  marker: { coats: [{ trace: centreLine, lineWidth: 1, alpha: 0.86 }] },
+  // Felt: the ink gathers at the rim, and the fibres leave faint streaks.
+  marker: {
+    coats: [
+      { trace: centreLine, lineWidth: 1, alpha: 0.92 },
+      { trace: centreLine, lineWidth: 0.84, tone: 0.5, alpha: 0.2 },
+      { trace: bristles({ name: 1, count: 4, spread: 0.38, contact: 0.62 }), lineWidth: 0.11, alpha: 0.45 },
+    ],
+  },
   highlighter: { tints: true, coats: [{ trace: chiselNib, alpha: 0.6 }] },
   pencil: {
     coats: [
-      { trace: roundNib({ width: 1.1, thinning: 0.3, waver: 0.14 }), grain: 'graphite-dust', alpha: 0.7 },
-      { trace: roundNib({ width: 0.72, thinning: 0.9, waver: 0.16 }), grain: 'graphite', alpha: 0.85 },
+      { trace: roundNib({ width: 1.08, thinning: 0.4, waver: 0.1 }), grain: 'graphite-dust', alpha: 0.75 },
+      { trace: roundNib({ width: 0.8, thinning: 0.8, waver: 0.12 }), grain: 'graphite', alpha: 0.8 },
     ],
   },
   chalk: {
     coats: [
-      { trace: roundNib({ width: 1.22, thinning: 0.2, waver: 0.14 }), grain: 'chalk-dust', alpha: 0.6 },
-      { trace: roundNib({ width: 0.98, thinning: 0.3, waver: 0.12 }), grain: 'chalk-edge', alpha: 0.8 },
-      { trace: roundNib({ width: 0.76, thinning: 0.7, waver: 0.16 }), grain: 'chalk', alpha: 0.9 },
+      { trace: roundNib({ width: 1.2, thinning: 0.2, waver: 0.14 }), grain: 'chalk-dust', alpha: 0.6 },
+      { trace: roundNib({ width: 1, thinning: 0.3, waver: 0.1 }), grain: 'chalk-edge', alpha: 0.8 },
+      { trace: roundNib({ width: 0.8, thinning: 0.7, waver: 0.16 }), grain: 'chalk', alpha: 0.9 },
     ],
   },
+  // A shadow gives the paint body; then its hairs, uneven streaks, and ridges lit from above.
   oil: {
     coats: [
-      { trace: shifted(0.035, oilBody), tone: -0.4, alpha: 0.55 },
-      { trace: bristles({ name: 1, count: 12, spread: 0.52, contact: 0.7 }), lineWidth: 0.07 },
-      { trace: oilBody },
-      {
-        trace: bristles({ name: 2, count: 4, spread: 0.36, contact: 0.6 }),
-        lineWidth: 0.15,
-        tone: 0.2,
-        alpha: 0.45,
-      },
-      {
-        trace: bristles({ name: 3, count: 8, spread: 0.4, contact: 0.55 }),
-        lineWidth: 0.04,
-        tone: -0.25,
-        alpha: 0.4,
-      },
-      { trace: shifted(0.03, oilRidges), lineWidth: 0.04, tone: -0.4, alpha: 0.4 },
-      { trace: oilRidges, lineWidth: 0.03, tone: 0.5, alpha: 0.55 },
+      { trace: shifted(0.03, oilHairs), lineWidth: 0.11, tone: -0.45, alpha: 0.5 },
+      { trace: oilHairs, lineWidth: 0.11 },
+      { trace: roundNib({ width: 0.7, thinning: 0.5, waver: 0.1 }) },
+      { trace: oilStreaks(3, 4), lineWidth: 0.16, tone: 0.4, alpha: 0.25 },
+      { trace: oilStreaks(4, 5), lineWidth: 0.09, tone: -0.35, alpha: 0.3 },
+      { trace: shifted(0.03, oilRidges), lineWidth: 0.04, tone: -0.45, alpha: 0.4 },
+      { trace: oilRidges, lineWidth: 0.04, tone: 0.6, alpha: 0.36 },
     ],
   },
 };

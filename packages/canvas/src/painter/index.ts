@@ -1,4 +1,5 @@
 export * from './alpha-mask';
+export * from './colour';
 export * from './fonts';
 export * from './paint-options';
 export { textInset, WIDEST_HUGGING_TEXT } from './paint-text';

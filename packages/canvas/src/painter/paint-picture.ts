@@ -81,7 +81,7 @@ export function paintPicture(
     canvas.clipPath(easel.path(frame.opening), SK.intersect, true);
   }
   easel.withPaint({ colour: '#000000' }, (paint) =>
-    canvas.drawImageRectOptions(image, part, frame.window, SK.linear, SK.nearestMipmap, paint),
+    canvas.drawImageRectOptions(image, part, frame.window, SK.linear, SK.noMipmap, paint),
   );
   canvas.restore();
 }

@@ -1,6 +1,6 @@
-import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
-import type { Box, Size } from '../geometry/box';
-import type { SkiaApi } from './skia-values';
+import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
+import { scaleSize, type Box, type Size } from '../geometry/box';
+import { SK, type SkiaApi } from './skia-values';
 
 /** A clear surface in main memory, which the caller disposes of. A browser allows too few on the GPU. */
 export function makeSurface(skia: SkiaApi, { width, height }: Size): SkSurface {
@@ -29,4 +29,15 @@ export function canvasShowing(surface: SkSurface, region: Box): SkCanvas {
   canvas.scale(surface.width() / region.width, surface.height() / region.height);
   canvas.translate(-region.x, -region.y);
   return canvas;
+}
+
+/** A smoothly shrunk copy of an image, which the caller disposes of. */
+export function shrinkImage(skia: SkiaApi, image: SkImage, scale: number): SkImage {
+  const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
+  const surface = makeSurface(skia, scaleSize(whole, scale));
+  // Drawn whole, since Skia uses no mipmaps for a part of an image.
+  canvasShowing(surface, whole).drawImageOptions(image, 0, 0, SK.linear, SK.nearestMipmap);
+  const shrunk = surface.makeImageSnapshot();
+  surface.dispose();
+  return shrunk;
 }
