@@ -11,3 +11,6 @@ export * from './provenance';
 export * from './recovered';
 export * from './stacking';
 export * from './streak';
+export * from './daily';
+export * from './date-names';
+export * from './dates';
