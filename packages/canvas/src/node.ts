@@ -1,7 +1,8 @@
 import { FONTS, type ElementContent } from '@junk-journal/records';
+import type { CanvasKit } from 'canvaskit-wasm';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { fontsNeeded, Painter, type FontFamily, type SkiaApi } from './painter';
+import { fontsNeeded, makeSurfacesPremultiplied, Painter, type FontFamily, type SkiaApi } from './painter';
 
 const require = createRequire(import.meta.url);
 
@@ -36,6 +37,7 @@ async function startPainter(): Promise<Painter> {
     LoadSkiaWeb: () => Promise<void>;
   };
   await LoadSkiaWeb();
+  makeSurfacesPremultiplied((globalThis as unknown as { CanvasKit: CanvasKit }).CanvasKit);
   const { Skia } = require('@shopify/react-native-skia/lib/commonjs/skia/Skia.web') as { Skia: SkiaApi };
   return new Painter(Skia);
 }

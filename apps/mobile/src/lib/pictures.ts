@@ -1,6 +1,13 @@
-import { AlphaMask, pictureName, type PictureSource, type Point, type Size } from '@junk-journal/canvas';
+import {
+  alphaMaskOf,
+  type AlphaMask,
+  type DecodedPicture,
+  pictureName,
+  type PictureSource,
+  type Point,
+  type Size,
+} from '@junk-journal/canvas';
 import type { PicturePayload } from '@junk-journal/records';
-import type { SkImage } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
 import { loadPainter } from './painter';
 import { readPicture } from './pictures-shelf';
@@ -9,10 +16,10 @@ import { decodePicture } from './raster';
 const DECODED_BYTES = 80_000_000;
 const LARGEST_SIDE = 2048;
 
-const decoded = new LRUCache<string, SkImage>({
+const decoded = new LRUCache<string, DecodedPicture>({
   max: 400,
   maxSize: DECODED_BYTES,
-  sizeCalculation: (image) => Math.min(DECODED_BYTES, image.width() * image.height() * 4),
+  sizeCalculation: (image) => Math.min(DECODED_BYTES, image.width * image.height * 4),
   dispose: (image) => image.dispose(),
 });
 const decoding = new Map<string, Promise<void>>();
@@ -27,7 +34,7 @@ async function decode(source: PictureSource, name: string, key: string, size: Si
   if (!bytes) return;
   const image = await decodePicture(skia, bytes, size);
   const mask = masks.get(name);
-  if (!mask || mask.isCoarserThan(image)) masks.set(name, new AlphaMask(skia, image));
+  if (!mask || mask.isCoarserThan(image)) masks.set(name, alphaMaskOf(skia, image));
   decoded.set(key, image);
 }
 
@@ -35,7 +42,7 @@ async function decode(source: PictureSource, name: string, key: string, size: Si
  * A picture that is on the device, decoded to cover `pixels`; `keepPicture` fetches one that is not.
  * The cache owns the image: paint with it at once, and ask again next time.
  */
-export async function loadPicture(source: PictureSource, pixels: Size): Promise<SkImage | undefined> {
+export async function loadPicture(source: PictureSource, pixels: Size): Promise<DecodedPicture | undefined> {
   const name = pictureName(source);
   if (!name) return undefined;
   const size = { width: stepUp(pixels.width), height: stepUp(pixels.height) };

@@ -1,4 +1,11 @@
-import { coverScale, shrinkImage, type Size, type SkiaApi } from '@junk-journal/canvas';
+import {
+  coverScale,
+  pictureFromImage,
+  shrinkImage,
+  type DecodedPicture,
+  type Size,
+  type SkiaApi,
+} from '@junk-journal/canvas';
 import { ImageFormat, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 import { fromByteArray } from 'base64-js';
 
@@ -21,12 +28,12 @@ export function encodeSurface(surface: SkSurface, encoding: Encoding): Promise<U
 }
 
 /** Decodes a picture no larger than it takes to cover `size`. */
-export async function decodePicture(skia: SkiaApi, bytes: Uint8Array, size: Size): Promise<SkImage> {
+export async function decodePicture(skia: SkiaApi, bytes: Uint8Array, size: Size): Promise<DecodedPicture> {
   const full = skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(bytes));
   if (!full) throw new Error('The picture could not be read');
   const image = shrinkImage(skia, full, coverScale({ width: full.width(), height: full.height() }, size));
   full.dispose();
-  return image;
+  return pictureFromImage(skia, image);
 }
 
 /** An address for an `Image`, good until it is released. */

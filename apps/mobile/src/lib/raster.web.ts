@@ -1,16 +1,32 @@
-import { coverScale, SK, type Size, type SkiaApi } from '@junk-journal/canvas';
-import type { SkImage, SkSurface } from '@shopify/react-native-skia';
+import {
+  applyMatrix,
+  boxAround,
+  boxCorners,
+  concatMatrix,
+  coverScale,
+  invertMatrix,
+  overlapOfBoxes,
+  SK,
+  snapToPixels,
+  type Box,
+  type DecodedPicture,
+  type Matrix,
+  type Size,
+  type SkiaApi,
+} from '@junk-journal/canvas';
+import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
+import type { Canvas as KitCanvas } from 'canvaskit-wasm';
 import type { Encoding } from './raster';
 
-// The browser decodes and encodes several times faster than Skia's WebAssembly, and off the main thread.
+// The browser decodes, resamples and encodes pictures many times faster than Skia's WebAssembly does.
 
 export type Raster = ImageBitmap;
 
-const straightRgba = ({ width, height }: Size) => ({
+const skiaFormat = ({ width, height }: Size) => ({
   width,
   height,
   colorType: SK.rgba,
-  alphaType: SK.unpremultiplied,
+  alphaType: SK.premultiplied,
 });
 
 const blobOf = (bytes: Uint8Array, type?: string) => new Blob([bytes as Uint8Array<ArrayBuffer>], { type });
@@ -21,11 +37,23 @@ function contextOf({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   return context;
 }
 
+/** Skia's colours are multiplied by their alpha and the browser's are not. Most pixels are the same in both. */
+function convertAlpha(pixels: Uint8ClampedArray, to: 'skia' | 'browser'): void {
+  for (let at = 0; at < pixels.length; at += 4) {
+    const alpha = pixels[at + 3] ?? 0;
+    if (alpha === 0 || alpha === 255) continue;
+    const factor = to === 'skia' ? alpha / 255 : 255 / alpha;
+    for (let channel = at; channel < at + 3; channel++) pixels[channel] = (pixels[channel] ?? 0) * factor;
+  }
+}
+
 export function pixelsOf(surface: SkSurface): ImageData {
   const size = { width: surface.width(), height: surface.height() };
-  const pixels = surface.getCanvas().readPixels(0, 0, straightRgba(size));
-  if (!pixels) throw new Error('The painted picture could not be read');
-  return new ImageData(new Uint8ClampedArray(pixels.buffer as ArrayBuffer), size.width, size.height);
+  const read = surface.getCanvas().readPixels(0, 0, skiaFormat(size));
+  if (!read) throw new Error('The painted picture could not be read');
+  const pixels = new Uint8ClampedArray(read.buffer as ArrayBuffer);
+  convertAlpha(pixels, 'browser');
+  return new ImageData(pixels, size.width, size.height);
 }
 
 export const rasterOf = (surface: SkSurface): Promise<Raster> => createImageBitmap(pixelsOf(surface));
@@ -40,18 +68,59 @@ export async function encodeSurface(surface: SkSurface, encoding: Encoding): Pro
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-export async function decodePicture(skia: SkiaApi, bytes: Uint8Array, size: Size): Promise<SkImage> {
+/** Has the browser turn and scale the picture, so that Skia only has to lay it down pixel for pixel. */
+function drawBitmap(skia: SkiaApi, canvas: SkCanvas, bitmap: ImageBitmap, part: Box, target: Box): void {
+  const kitCanvas = (canvas as SkCanvas & { ref: KitCanvas }).ref;
+  const [a = 1, c = 0, e = 0, b = 0, d = 1, f = 0] = kitCanvas.getTotalMatrix();
+  const [left = 0, top = 0, right = 0, bottom = 0] = kitCanvas.getDeviceClipBounds();
+  const toPixels: Matrix = [a, b, c, d, e, f];
+  const covered = snapToPixels(
+    boxAround(boxCorners(target).map((corner) => applyMatrix(toPixels, corner))),
+    1,
+  );
+  const patch = overlapOfBoxes(covered, { x: left, y: top, width: right - left, height: bottom - top });
+  if (!patch) return;
+
+  const context = contextOf(patch);
+  context.setTransform(a, b, c, d, e - patch.x, f - patch.y);
+  context.drawImage(
+    bitmap,
+    part.x,
+    part.y,
+    part.width,
+    part.height,
+    target.x,
+    target.y,
+    target.width,
+    target.height,
+  );
+  const { data } = context.getImageData(0, 0, patch.width, patch.height);
+  convertAlpha(data, 'skia');
+  const image = skia.Image.MakeImage(
+    skiaFormat(patch),
+    skia.Data.fromBytes(new Uint8Array(data.buffer)),
+    patch.width * 4,
+  );
+  if (!image) throw new Error('There is not enough memory to paint a picture');
+  canvas.save();
+  concatMatrix(canvas, invertMatrix(toPixels));
+  canvas.drawImageOptions(image, patch.x, patch.y, SK.nearest, SK.noMipmap);
+  canvas.restore();
+  image.dispose();
+}
+
+export async function decodePicture(skia: SkiaApi, bytes: Uint8Array, size: Size): Promise<DecodedPicture> {
   const full = await createImageBitmap(blobOf(bytes));
   const scale = coverScale(full, size);
   const [width, height] = [Math.ceil(full.width * scale), Math.ceil(full.height * scale)];
-  const context = contextOf({ width, height });
-  context.imageSmoothingQuality = 'medium';
-  context.drawImage(full, 0, 0, width, height);
-  full.close();
-  const pixels = skia.Data.fromBytes(new Uint8Array(context.getImageData(0, 0, width, height).data.buffer));
-  const image = skia.Image.MakeImage(straightRgba({ width, height }), pixels, width * 4);
-  if (!image) throw new Error('The picture could not be read');
-  return image;
+  const shrinking = { resizeWidth: width, resizeHeight: height, resizeQuality: 'medium' } as const;
+  const bitmap = await createImageBitmap(full, shrinking).finally(() => full.close());
+  return {
+    width,
+    height,
+    draw: (canvas, part, target) => drawBitmap(skia, canvas, bitmap, part, target),
+    dispose: () => bitmap.close(),
+  };
 }
 
 export function addressOfPicture(

@@ -30,15 +30,15 @@ function bumps(x: number, y: number, cell: number): number {
   return mix(mix(at(0, 0), at(1, 0), across), mix(at(0, 1), at(1, 1), across), ease(y / cell - row));
 }
 
-/** White, premultiplied RGBA pixels whose alpha is how much ink the paper takes. */
+/** How much ink the paper takes at each pixel of the tile, from 0 to 255. */
 export function grainPixels(name: GrainName): Uint8Array {
   const [low, high] = GRAINS[name].catches;
-  const pixels = new Uint8Array(GRAIN_TILE * GRAIN_TILE * 4);
+  const pixels = new Uint8Array(GRAIN_TILE * GRAIN_TILE);
   for (let index = 0; index < GRAIN_TILE * GRAIN_TILE; index++) {
     const [x, y] = [index % GRAIN_TILE, Math.floor(index / GRAIN_TILE)];
     const tooth =
       0.42 * bumps(x, y, 1) + 0.33 * bumps(x, y, 2) + 0.17 * bumps(x, y, 4) + 0.08 * bumps(x, y, 16);
-    pixels.fill(Math.round(255 * clampShare((tooth - low) / (high - low))), index * 4, index * 4 + 4);
+    pixels[index] = Math.round(255 * clampShare((tooth - low) / (high - low)));
   }
   return pixels;
 }

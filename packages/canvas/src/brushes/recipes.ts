@@ -3,9 +3,10 @@ import type { BrushRecipe } from './brush';
 import { bristles } from './bristles';
 import { centreLine, chiselNib, roundNib, shifted } from './traces';
 
-const oilHairs = bristles({ name: 1, count: 11, spread: 0.47, contact: 0.92, fray: 0.42 });
-const oilRidges = bristles({ name: 2, count: 6, spread: 0.42, contact: 0.42, fray: 0.25 });
-const oilStreaks = (name: number, count: number) => bristles({ name, count, spread: 0.4, contact: 0.5, fray: 0.2 });
+const oilHairs = bristles({ name: 1, count: 11, spread: 0.47, contact: 0.92, fray: 0.3 });
+const oilRidges = bristles({ name: 2, count: 7, spread: 0.42, contact: 0.48, fray: 0.25 });
+const oilStreaks = (name: number, count: number) =>
+  bristles({ name, count, spread: 0.4, contact: 0.56, fray: 0.2 });
 
 export const BRUSH_RECIPES: Record<Brush, BrushRecipe> = {
   pen: { coats: [{ trace: roundNib({ width: 1, thinning: 0.6 }) }] },
@@ -14,7 +15,7 @@ export const BRUSH_RECIPES: Record<Brush, BrushRecipe> = {
     coats: [
       { trace: centreLine, lineWidth: 1, alpha: 0.92 },
       { trace: centreLine, lineWidth: 0.84, tone: 0.5, alpha: 0.2 },
-      { trace: bristles({ name: 1, count: 4, spread: 0.38, contact: 0.62 }), lineWidth: 0.11, alpha: 0.45 },
+      { trace: bristles({ name: 1, count: 4, spread: 0.34, contact: 0.62 }), lineWidth: 0.11, alpha: 0.45 },
     ],
   },
   highlighter: { tints: true, coats: [{ trace: chiselNib, alpha: 0.6 }] },
@@ -36,7 +37,7 @@ export const BRUSH_RECIPES: Record<Brush, BrushRecipe> = {
     coats: [
       { trace: shifted(0.03, oilHairs), lineWidth: 0.11, tone: -0.45, alpha: 0.5 },
       { trace: oilHairs, lineWidth: 0.11 },
-      { trace: roundNib({ width: 0.7, thinning: 0.5, waver: 0.1 }) },
+      { trace: roundNib({ width: 0.62, thinning: 0.5, waver: 0.1 }) },
       { trace: oilStreaks(3, 4), lineWidth: 0.16, tone: 0.4, alpha: 0.25 },
       { trace: oilStreaks(4, 5), lineWidth: 0.09, tone: -0.35, alpha: 0.3 },
       { trace: shifted(0.03, oilRidges), lineWidth: 0.04, tone: -0.45, alpha: 0.4 },

@@ -1,9 +1,11 @@
 export * from './alpha-mask';
 export * from './colour';
+export * from './decoded-picture';
 export * from './fonts';
 export * from './paint-options';
 export { textInset, WIDEST_HUGGING_TEXT } from './paint-text';
 export * from './painter';
+export * from './premultiplied-surfaces';
 export * from './skia-values';
 export { TEXT_LINE_HEIGHT } from './typesetter';
 export * from './surface';

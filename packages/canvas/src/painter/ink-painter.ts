@@ -75,7 +75,7 @@ export class InkPainter {
         const alpha = strength * (fadesAsOne ? 1 : opacity);
         const finish = { colour: style.colour, alpha, tone, lineWidth: lineWidth && lineWidth * style.size };
         this.easel.withPaint(finish, (paint) => {
-          if (grain) this.roughen(paint, grain, style.seed, inkColour(style.colour, 1, tone));
+          if (grain) this.roughen(paint, grain, style.seed);
           if (tints) paint.setBlendMode(pass === 'body' ? SK.modulate : SK.multiply);
           // An opaque, paler dye darkens what the layer holds by as much, and leaves its clear pixels clear.
           if (tints && pass === 'body') paint.setColor(inkColour(style.colour, 1, 1 - alpha));
@@ -86,7 +86,7 @@ export class InkPainter {
     canvas.restore();
   }
 
-  private roughen(paint: SkPaint, grain: GrainName, seed: number, colour: Float32Array): void {
+  private roughen(paint: SkPaint, grain: GrainName, seed: number): void {
     const { skia } = this.easel;
     const { scale } = GRAINS[grain];
     const slide = (axis: number) => chance(seed, axis) * GRAIN_TILE * scale;
@@ -98,18 +98,22 @@ export class InkPainter {
       SK.nearestMipmap,
       matrix,
     );
-    const dye = skia.ColorFilter.MakeBlend(colour, SK.sourceIn);
     paint.setShader(shader);
-    paint.setColorFilter(dye);
-    for (const made of [matrix, shader, dye]) made.dispose();
+    shader.dispose();
+    matrix.dispose();
   }
 
   private tile(grain: GrainName): SkImage {
     const { skia } = this.easel;
-    const info = { width: GRAIN_TILE, height: GRAIN_TILE, colorType: SK.rgba, alphaType: SK.premultiplied };
+    const info = {
+      width: GRAIN_TILE,
+      height: GRAIN_TILE,
+      colorType: SK.alphaOnly,
+      alphaType: SK.premultiplied,
+    };
     const tile =
       this.grains.get(grain) ??
-      skia.Image.MakeImage(info, skia.Data.fromBytes(grainPixels(grain)), GRAIN_TILE * 4);
+      skia.Image.MakeImage(info, skia.Data.fromBytes(grainPixels(grain)), GRAIN_TILE);
     if (!tile) throw new Error('Skia could not make a grain tile');
     this.grains.set(grain, tile);
     return tile;

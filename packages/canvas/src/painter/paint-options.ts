@@ -1,5 +1,5 @@
 import type { ElementContent, PicturePayload } from '@junk-journal/records';
-import type { SkImage } from '@shopify/react-native-skia';
+import type { DecodedPicture } from './decoded-picture';
 
 export type PictureSource = Pick<PicturePayload, 'assetId' | 'imageKey'>;
 
@@ -12,7 +12,7 @@ export type PaintPass = 'whole' | 'tint' | 'body';
 
 export interface PaintOptions {
   /** The decoded picture. Without one, a placeholder is painted. */
-  picture?: (source: PictureSource) => SkImage | undefined;
+  picture?: (source: PictureSource) => DecodedPicture | undefined;
   /** Show empty photo slots and text prompts, as the editor does and an export does not. */
   guides?: boolean;
   pass?: PaintPass;

@@ -1,8 +1,9 @@
 import type { ElementOf } from '@junk-journal/records';
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import { boxCentre, type Box } from '../geometry/box';
 import { circlePath, path, roundedBoxPath } from '../geometry/path-data';
 import { pictureFrame, shownPart, type PictureFrame } from '../geometry/picture-frame';
+import { alphaMaskOf } from './alpha-mask';
 import type { Easel } from './easel';
 import { pictureName, type PaintOptions } from './paint-options';
 import { SK } from './skia-values';
@@ -10,19 +11,6 @@ import { SK } from './skia-values';
 const PHOTO_PAPER = '#fffdf8';
 const GUIDE_COLOUR = '#8a7f6d';
 const SHADOW = { colour: '#2b1d0e', alpha: 0.3, blur: 4, drop: 3 };
-
-const solidCorners = new WeakMap<SkImage, boolean>();
-
-/** A cut-out has clear corners, and a square shadow behind it would look wrong. */
-function hasSolidCorners(image: SkImage): boolean {
-  const onePixel = { width: 1, height: 1, colorType: SK.rgba, alphaType: SK.premultiplied };
-  const isSolid = (x: number, y: number) => image.readPixels(x, y, onePixel)?.[3] === 255;
-  const solid =
-    solidCorners.get(image) ??
-    [0, image.width() - 1].every((x) => [0, image.height() - 1].every((y) => isSolid(x, y)));
-  solidCorners.set(image, solid);
-  return solid;
-}
 
 function paintShadow(easel: Easel, canvas: SkCanvas, outline: string): void {
   canvas.save();
@@ -70,18 +58,16 @@ export function paintPicture(
   const frame = pictureFrame(payload);
   const hasPaper = frame.opening !== frame.outline;
 
-  if (hasPaper || (kind === 'image' && image && hasSolidCorners(image)))
-    paintShadow(easel, canvas, frame.outline);
+  // A cut-out has clear corners, and a square shadow behind it would look wrong.
+  const isPhoto = kind === 'image' && image && alphaMaskOf(easel.skia, image).hasSolidCorners();
+  if (hasPaper || isPhoto) paintShadow(easel, canvas, frame.outline);
   if (hasPaper) easel.draw(canvas, frame.outline, { colour: PHOTO_PAPER });
   if (!image) return paintStandIn(easel, canvas, frame, isSlot);
 
-  const part = shownPart({ width: image.width(), height: image.height() }, frame.window, payload.crop);
   canvas.save();
   if (payload.edge === 'torn' || payload.edge === 'circle') {
     canvas.clipPath(easel.path(frame.opening), SK.intersect, true);
   }
-  easel.withPaint({ colour: '#000000' }, (paint) =>
-    canvas.drawImageRectOptions(image, part, frame.window, SK.linear, SK.noMipmap, paint),
-  );
+  image.draw(canvas, shownPart(image, frame.window, payload.crop), frame.window);
   canvas.restore();
 }

@@ -16,6 +16,7 @@ import { paintPicture } from './paint-picture';
 import { paintShape } from './paint-shape';
 import { measureText, paintText } from './paint-text';
 import { SK, type SkiaApi } from './skia-values';
+import { concatMatrix } from './surface';
 import { Typesetter } from './typesetter';
 
 export interface PageContent {
@@ -54,9 +55,8 @@ export class Painter {
   paintElement(canvas: SkCanvas, element: PageElement, options: PaintOptions = {}): void {
     const { pass = 'whole', guides = false } = options;
     if (pass === 'tint' && !isTinting(element)) return;
-    const [a, b, c, d, e, f] = placementMatrix(element);
     canvas.save();
-    canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
+    concatMatrix(canvas, placementMatrix(element));
     if (element.kind === 'stroke') {
       this.ink.paintStroke(canvas, element.payload, element.opacity, pass);
     } else {

@@ -19,7 +19,6 @@ import type {
 export type SkiaApi = typeof Skia;
 
 interface SkiaValues {
-  sourceIn: BlendMode.SrcIn;
   modulate: BlendMode.Modulate;
   multiply: BlendMode.Multiply;
   stroke: PaintStyle.Stroke;
@@ -30,9 +29,11 @@ interface SkiaValues {
   difference: ClipOp.Difference;
   normalBlur: BlurStyle.Normal;
   repeat: TileMode.Repeat;
+  nearest: FilterMode.Nearest;
   linear: FilterMode.Linear;
   noMipmap: MipmapMode.None;
   nearestMipmap: MipmapMode.Nearest;
+  alphaOnly: ColorType.Alpha_8;
   rgba: ColorType.RGBA_8888;
   premultiplied: AlphaType.Premul;
   unpremultiplied: AlphaType.Unpremul;
@@ -45,7 +46,6 @@ interface SkiaValues {
 
 /** Skia's enums cannot be imported without starting it. The compiler checks each number against its member. */
 export const SK: SkiaValues = {
-  sourceIn: 5,
   modulate: 13,
   multiply: 24,
   stroke: 1,
@@ -56,9 +56,11 @@ export const SK: SkiaValues = {
   difference: 0,
   normalBlur: 0,
   repeat: 1,
+  nearest: 0,
   linear: 1,
   noMipmap: 0,
   nearestMipmap: 1,
+  alphaOnly: 1,
   rgba: 4,
   premultiplied: 2,
   unpremultiplied: 3,

@@ -1,5 +1,6 @@
 import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
 import { scaleSize, type Box, type Size } from '../geometry/box';
+import type { Matrix } from '../geometry/matrix';
 import { SK, type SkiaApi } from './skia-values';
 
 /** A clear surface in main memory, which the caller disposes of. A browser allows too few on the GPU. */
@@ -29,6 +30,10 @@ export function canvasShowing(surface: SkSurface, region: Box): SkCanvas {
   canvas.scale(surface.width() / region.width, surface.height() / region.height);
   canvas.translate(-region.x, -region.y);
   return canvas;
+}
+
+export function concatMatrix(canvas: SkCanvas, [a, b, c, d, e, f]: Matrix): void {
+  canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
 }
 
 /** A smoothly shrunk copy of an image, which the caller disposes of. */

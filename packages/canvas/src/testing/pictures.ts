@@ -20,13 +20,19 @@ export type Rgba = [red: number, green: number, blue: number, alpha: number];
 let made = 0;
 
 /** Each lies above the one made before it. */
-export function place(content: ElementContent, fields: Partial<Omit<PageElement, 'kind' | 'payload'>> = {}): PageElement {
+export function place(
+  content: ElementContent,
+  fields: Partial<Omit<PageElement, 'kind' | 'payload'>> = {},
+): PageElement {
   made += 1;
   return freshElement(content, { id: `element-${made}`, pageId: 'page', x: 0, y: 0, z: made, ...fields });
 }
 
 export const stroke = (fields: Pick<StrokePayload, 'brush' | 'points'> & Partial<StrokePayload>) =>
-  ({ kind: 'stroke', payload: { colour: '#204080', size: 30, opacity: 1, breaks: [], seed: 7, ...fields } }) as const;
+  ({
+    kind: 'stroke',
+    payload: { colour: '#204080', size: 30, opacity: 1, breaks: [], seed: 7, ...fields },
+  }) as const;
 
 export const shape = (fields: Pick<ShapePayload, 'shapeType'> & Partial<ShapePayload>) =>
   ({
@@ -88,11 +94,14 @@ export async function capture(
       image.readPixels(0, 0, { ...size, colorType: SK.rgba, alphaType: SK.unpremultiplied }) ?? [],
     );
     const at = (x: number, y: number): Rgba => {
-      const start = (Math.floor((y - region.y) * pixelScale) * size.width + Math.floor((x - region.x) * pixelScale)) * 4;
+      const start =
+        (Math.floor((y - region.y) * pixelScale) * size.width + Math.floor((x - region.x) * pixelScale)) * 4;
       return Array.from(bytes.subarray(start, start + 4)) as Rgba;
     };
     const within = ({ x, y, width, height }: Box = region) =>
-      Array.from({ length: width * height }, (_, index) => at(x + (index % width), y + Math.floor(index / width)));
+      Array.from({ length: width * height }, (_, index) =>
+        at(x + (index % width), y + Math.floor(index / width)),
+      );
     const inked = (box?: Box) => within(box).filter(([, , , alpha]) => alpha > 0).length;
     return { image, bytes, at, within, inked };
   });
