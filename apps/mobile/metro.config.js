@@ -2,6 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { createProxyMiddleware } = require('http-proxy-middleware');
 
 const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
 
 // In development the app finds the API at Metro's own address, so the server can stay on loopback.
 const api = createProxyMiddleware({ target: `http://127.0.0.1:${process.env.PORT ?? 4000}`, pathFilter: '/api' });

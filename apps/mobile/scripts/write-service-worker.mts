@@ -4,7 +4,9 @@ await generateSW({
   globDirectory: 'dist',
   // Metro puts packages' assets under `.pnpm`, which a plain `**` passes over.
   globPatterns: ['*.{html,wasm,ico}', '_expo/**/*.js', 'assets/**/*.*', 'assets/**/.pnpm/**/*.*'],
-  globIgnores: [],
+  // The fallback fonts are large, so each is kept only once a text has needed it.
+  globIgnores: ['assets/**/.pnpm/**/Noto*.ttf'],
+  runtimeCaching: [{ urlPattern: /\/Noto[^/]+\.ttf$/, handler: 'CacheFirst' }],
   maximumFileSizeToCacheInBytes: 12_000_000,
   swDest: 'dist/sw.js',
   navigateFallback: '/index.html',

@@ -23,7 +23,7 @@ import { disposeOfRaster, encodeSurface, rasterOf, type Encoding, type Raster } 
 
 /** Painting gives way to touches and scrolling this often, unless it is urgent. */
 const SLICE_MS = 6;
-const URGENT_SLICE_MS = 100;
+const URGENT_SLICE_MS = 60;
 const PICTURES_DECODED_AHEAD = 4;
 
 export interface FlattenRequest {

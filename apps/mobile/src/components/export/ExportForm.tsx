@@ -1,5 +1,5 @@
 import type { Page } from '@junk-journal/records';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PageThumbnail } from '@/components/page-view';
 import { Button, notifyError, Segments, Text } from '@/components/ui';
@@ -7,7 +7,8 @@ import { reportError } from '@/lib/crash-reports';
 import { messageOf } from '@/lib/message-of';
 import { sharePicture } from '@/lib/share-picture';
 import { shadow, space } from '@/theme';
-import { exportFileName, exportPages, exportSize, type ExportScale } from './export-pages';
+import { exportFileName, exportSize, type ExportScale } from './export-pages';
+import { usePreparedExport } from './use-prepared-export';
 
 interface ExportFormProps {
   pages: readonly Page[];
@@ -31,22 +32,19 @@ export function ExportForm({ pages, onDone }: ExportFormProps) {
   const [part, setPart] = useState<Part>('spread');
   const [scale, setScale] = useState<ExportScale>(2);
   const [busy, setBusy] = useState(false);
-  const underWay = useRef<AbortController>(null);
-  useEffect(() => () => underWay.current?.abort(), []);
 
   const chosen = part === 'spread' || pages.length === 1 ? pages : pages.slice(part, part + 1);
   const { width, height } = exportSize(chosen.length, scale);
+  const takeExport = usePreparedExport(chosen, scale);
 
   async function share() {
-    const { signal } = (underWay.current = new AbortController());
     setBusy(true);
     try {
-      const bytes = await exportPages(chosen, scale, signal);
-      if (signal.aborted) return;
+      const bytes = await takeExport();
+      if (!bytes) return;
       await sharePicture(bytes, exportFileName(chosen));
       onDone();
     } catch (error) {
-      if (signal.aborted) return;
       reportError(error);
       notifyError(`Export failed. ${messageOf(error)}`);
     } finally {

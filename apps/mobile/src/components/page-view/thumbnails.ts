@@ -3,8 +3,9 @@ import type { Background, ContentSummary } from '@junk-journal/records';
 import { summarise } from '@junk-journal/rules';
 import { LRUCache } from 'lru-cache';
 import { reportError } from '@/lib/crash-reports';
+import type { AppShelf } from '@/lib/shelf';
 import { deviceStore, fileShelf } from '@/stores/account';
-import { paintPreview, previewOf, PREVIEW_WIDTHS, type Preview } from './preview';
+import { paintPreview, previewOf, type Preview } from './preview';
 import { inPreviewQueue } from './preview-queue';
 
 /** A page, an own template or, without paper, a scrap. */
@@ -49,12 +50,13 @@ async function store(shelf: FileShelf, holderId: string, width: number, name: st
   if (previous && previous !== name) await remove(shelf, previous);
 }
 
-export async function removeThumbnails(shelf: FileShelf, holderId: string): Promise<void> {
-  for (const width of PREVIEW_WIDTHS) {
-    const name = await latestThumbnail(shelf, holderId, width);
-    if (!name) continue;
-    await remove(shelf, name);
-    await shelf.remove(pointerName(holderId, width));
+export async function removeThumbnailsExcept(
+  shelf: AppShelf,
+  isKept: (holderId: string) => boolean,
+): Promise<void> {
+  for (const name of await shelf.names()) {
+    const holderId = /^thumb-(.{36})-/.exec(name)?.[1];
+    if (holderId && !isKept(holderId)) await remove(shelf, name);
   }
 }
 

@@ -1,7 +1,9 @@
 import { useDailyVisit } from '@/components/daily/use-daily-visit';
+import { usePagePainting } from '@/components/page-view/use-page-painting';
 
 /** What runs for as long as somebody is signed in, whichever screen shows. */
 export function SignedInServices() {
   useDailyVisit();
+  usePagePainting();
   return null;
 }
