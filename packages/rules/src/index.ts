@@ -14,3 +14,5 @@ export * from './streak';
 export * from './daily';
 export * from './date-names';
 export * from './dates';
+export * from './limit-check';
+export * from './page-operations';
