@@ -15,6 +15,10 @@ const environmentSchema = z.object({
   CORS_ORIGINS: listSchema.default([]),
   TRUST_PROXY: listSchema.default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().default('Junk Journal <no-reply@localhost>'),
+  TEST_STORE: z.stringbool().optional(),
+  NODE_ENV: z.string().optional(),
   DRAW_AHEAD: z.stringbool().default(true),
 });
 
@@ -24,6 +28,11 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env) {
   if (error) throw new Error(`A setting is wrong:\n${z.prettifyError(error)}`);
   // A package manager runs scripts in the package's folder, and tells where it was itself run.
   const fromCaller = (path: string) => resolve(environment.INIT_CWD ?? '', path);
+  const isDeployed =
+    env.NODE_ENV === 'production' ||
+    env.DATABASE_URL !== undefined ||
+    env.TRUST_PROXY.length > 0 ||
+    !['127.0.0.1', 'localhost', '::1'].includes(env.HOST);
 
   return {
     port: env.PORT,
@@ -41,6 +50,10 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env) {
     drawAhead: env.DRAW_AHEAD,
     /** One page of a pull ends at whichever comes first. */
     pullPage: { rows: 1000, bytes: 1_000_000 },
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    /** Whether the test store's receipts, which cost nothing, give Premium. */
+    testStore: env.TEST_STORE ?? !isDeployed,
     passwordCost: 11,
     signInsPerMinute: 20,
     recordBytesPerAccount: 2_000_000_000,

@@ -30,6 +30,18 @@ export const signInSchema = z.object({
   password: passwordSchema.min(1, 'Enter your password'),
 });
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const resetRequestSchema = z.object({ email: emailSchema });
+export const resetSchema = z.object({
+  email: emailSchema,
+  // Mail programs and people put spaces in codes.
+  code: z
+    .string()
+    .max(40)
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'Enter the six digits from the e-mail'),
+  password: newPasswordSchema,
+});
+export const accountDeletionSchema = signInSchema.pick({ password: true });
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 
 /** The body of every 4xx and 5xx reply. `message` is fit to show to the user. */
@@ -37,5 +49,6 @@ export const problemSchema = z.object({ code: z.string(), message: z.string() })
 
 export type User = z.infer<typeof userSchema>;
 export type Credentials = z.infer<typeof signInSchema>;
+export type PasswordReset = z.infer<typeof resetSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type Problem = z.infer<typeof problemSchema>;

@@ -28,6 +28,6 @@ it('leaves a folder as it was when a write is cut short', async () => {
 it('never takes an unreadable value for an absent one', async () => {
   const storage = openKeyValue('a');
   await storage.write([put('1', 'one')]);
-  AsyncStorage.multiGet.mockResolvedValueOnce([]);
+  await AsyncStorage.removeItem('a/queue:1');
   await expect(storage.read('queue')).rejects.toThrow('could not be read');
 });

@@ -1,6 +1,10 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { assetResource } from './assets';
 import { authResource } from './auth';
+import { accountResource } from './account';
+import { communityResource } from './community';
+import { curatedAssetResource } from './curated-assets';
+import { subscriptionResource } from './subscription';
 import { mediaResource } from './media';
 import { serviceResource } from './service';
 import { syncResource } from './sync';
@@ -10,6 +14,10 @@ export const RESOURCES: FastifyPluginAsyncZod[] = [
   // One a line.
   assetResource,
   authResource,
+  accountResource,
+  communityResource,
+  curatedAssetResource,
+  subscriptionResource,
   mediaResource,
   serviceResource,
   syncResource,
