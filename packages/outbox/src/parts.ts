@@ -6,8 +6,8 @@ export interface OutboxParts {
   store: DeviceStore;
   /** It must speak for the store's account and never for another, whoever signs in meanwhile. */
   backend: Pick<Backend, 'push' | 'pull' | 'pullDay' | 'uploadMedia'>;
-  /** How a shelved picture goes into a form. Without it, as bytes. */
-  fileOf?(key: string): Promise<UploadFile>;
+  /** A shelved picture as it goes into a form; undefined if the shelf lacks it. */
+  fileOf(key: string): Promise<UploadFile | undefined>;
   /** Runs a pass while no other tab of the account runs one. */
   exclusively?(pass: () => Promise<void>): Promise<void>;
   timezone?(): string | undefined;

@@ -25,8 +25,7 @@ export class Uploads {
   async send(key: string): Promise<void> {
     const { store, backend, fileOf } = this.parts;
     try {
-      const file =
-        (await store.pictures.has(key)) && (await (fileOf ? fileOf(key) : store.pictures.read(key)));
+      const file = await fileOf(key);
       if (file) await backend.uploadMedia(file, key);
     } catch (error) {
       if (!(error instanceof BackendFailure) || error.kind === 'unauthorized') throw error;

@@ -38,14 +38,17 @@ export const useSession = create<SessionState>(() => ({
 
 const otherTabs = joinOtherTabs('session', () => void launch());
 
-export const backend = createBackend({
-  baseUrl: `${serverAddress}/api`,
-  getToken: () => useSession.getState().token,
-  onUnauthorized(failedToken) {
-    // A late reply to an older token must not end a newer session.
-    if (failedToken === useSession.getState().token) void endSession({ expired: true }).catch(reportError);
-  },
-});
+export const backendWith = (getToken: () => string | null) =>
+  createBackend({
+    baseUrl: `${serverAddress}/api`,
+    getToken,
+    onUnauthorized(failedToken) {
+      // A late reply to an older token must not end a newer session.
+      if (failedToken === useSession.getState().token) void endSession({ expired: true }).catch(reportError);
+    },
+  });
+
+export const backend = backendWith(() => useSession.getState().token);
 
 /** Opens the stored session, with no network. */
 export async function launch(): Promise<void> {

@@ -1,9 +1,10 @@
 import { useDailyVisit } from '@/components/daily/use-daily-visit';
 import { usePagePainting } from '@/components/page-view/use-page-painting';
+import { SyncService } from '@/components/sync/SyncService';
 
 /** What runs for as long as somebody is signed in, whichever screen shows. */
 export function SignedInServices() {
   useDailyVisit();
   usePagePainting();
-  return null;
+  return <SyncService />;
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SyncSign } from '@/components/sync/SyncSign';
 import { IconButton, Screen } from '@/components/ui';
 
 interface TabScreenProps {
@@ -17,7 +18,13 @@ export function TabScreen({ actions, ...screen }: TabScreenProps) {
       actions={
         <>
           {actions}
-          <IconButton icon="settings-outline" label="Settings" colour="secondaryText" onPress={() => router.push('/settings')} />
+          <SyncSign />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            colour="secondaryText"
+            onPress={() => router.push('/settings')}
+          />
         </>
       }
       {...screen}
