@@ -16,13 +16,14 @@ export const FONT_LABELS: Record<FontName, string> = {
 
 /** Stand-ins for characters that the ten fonts lack, where there are no system fonts; first choice first. */
 const FALLBACK_SCRIPTS = {
-  'noto-sans': /[\u0100-\u052f\u1d00-\u1fff\u2070-\u218f]/,
+  'noto-sans': /[µ\u0100-\u052f\u1d00-\u1fff\u2020-\u2021\u2030-\u205f\u2070-\u218f]/,
   'noto-naskh-arabic': /[\u0600-\u06ff\u0750-\u077f\u08a0-\u08ff\ufb50-\ufdff\ufe70-\ufefc]/,
   'noto-sans-hebrew': /[\u0590-\u05ff\ufb1d-\ufb4f]/,
   'noto-sans-devanagari': /[\u0900-\u097f]/,
   'noto-sans-thai': /[\u0e00-\u0e7f]/,
-  'noto-color-emoji': /[\u{1f000}-\u{1faff}\u2300-\u23ff\u2600-\u27bf\u2b00-\u2bff]|\ufe0f/u,
-  'noto-sans-jp': /[\u2190-\u22ff\u2460-\u27bf\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/,
+  'noto-color-emoji': /(?![#*0-9©®™])\p{Emoji}|\ufe0f/u,
+  // It also holds the arrows, stars and ticks that are not emoji.
+  'noto-sans-jp': /(?!\p{Emoji})[\u2190-\u22ff\u2460-\u27bf\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/u,
   'noto-sans-sc': /[\u3400-\u9fff]/,
   'noto-sans-kr': /[\u1100-\u11ff\u3130-\u318f\uac00-\ud7af]/,
 };
