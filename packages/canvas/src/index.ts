@@ -1,3 +1,4 @@
 export * from './brushes';
+export * from './editing';
 export * from './geometry';
 export * from './painter';

@@ -1,0 +1,17 @@
+export * from './editor-actions';
+export { hasRoomFor } from './editor-history';
+export * from './editor-selection';
+export {
+  elementById,
+  pageElements,
+  selectedElements,
+  shownElements,
+  useEditor,
+  useEditorPage,
+  usePageElements,
+  useSelectedElements,
+  type BrushSettings,
+  type EditorState,
+  type EditorTool,
+} from './editor-state';
+export { editText, finishText, restyling, saveTyping, startText, typeText } from './editor-text';
