@@ -4,9 +4,12 @@ packages:
   - e2e
   - bench
 
+ignoredBuiltDependencies:
+  - '@sentry/cli'
+
 onlyBuiltDependencies:
   - '@shopify/react-native-skia'
   - esbuild
-
-ignoredBuiltDependencies:
-  - '@sentry/cli'
+patchedDependencies:
+  # In a browser, one file of an unknown type made the picker drop every file chosen with it.
+  expo-image-picker: configs/patches/expo-image-picker.patch

@@ -5,3 +5,4 @@ export * from './matrix';
 export * from './paper';
 export * from './picture-frame';
 export * from './shapes';
+export * from './picture-fit';

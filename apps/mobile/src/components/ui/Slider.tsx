@@ -1,49 +1,21 @@
-import NativeSlider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
-import { space, TOUCH_TARGET, usePalette } from '@/theme';
+import { space } from '@/theme';
+import type { SliderTrackProps } from './slider-track-props';
+import { SliderTrack } from './SliderTrack';
 import { Text } from './Text';
 
-interface SliderProps {
-  label: string;
-  value: number;
-  min: number;
-  max: number;
-  step?: number;
-  /** The value in words, such as "40%". */
-  reading?: string;
-  /** While the thumb moves. */
-  onChange: (value: number) => void;
-  /** Once, when it is let go. */
-  onSettle?: (value: number) => void;
-}
+export type SliderProps = Omit<SliderTrackProps, 'step' | 'reading'> & Partial<SliderTrackProps>;
 
-export function Slider({ label, value, min, max, step = 1, reading = String(value), onChange, onSettle }: SliderProps) {
-  const palette = usePalette();
+export function Slider({ step = 1, reading, ...track }: SliderProps) {
+  const words = reading ?? String(track.value);
   return (
     <View style={styles.row}>
-      <Text variant="small" colour="secondaryText" style={styles.label}>
-        {label}
+      <Text aria-hidden variant="small" colour="secondaryText" style={styles.label}>
+        {track.label}
       </Text>
-      <NativeSlider
-        aria-label={label}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={reading}
-        tapToSeek
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        minimumTrackTintColor={palette.primary}
-        maximumTrackTintColor={palette.border}
-        thumbTintColor={palette.primaryStrong}
-        style={styles.slider}
-        onValueChange={onChange}
-        onSlidingComplete={onSettle}
-      />
-      <Text variant="label" tabular style={styles.reading}>
-        {reading}
+      <SliderTrack {...track} step={step} reading={words} />
+      <Text aria-hidden variant="label" tabular style={styles.reading}>
+        {words}
       </Text>
     </View>
   );
@@ -51,7 +23,6 @@ export function Slider({ label, value, min, max, step = 1, reading = String(valu
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  label: { minWidth: 56 },
-  slider: { flex: 1, height: TOUCH_TARGET },
+  label: { minWidth: 56, maxWidth: '35%' },
   reading: { minWidth: 40, textAlign: 'right' },
 });

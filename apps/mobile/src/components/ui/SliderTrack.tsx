@@ -1,0 +1,34 @@
+import NativeSlider from '@react-native-community/slider';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET, usePalette } from '@/theme';
+import type { SliderTrackProps } from './slider-track-props';
+
+export function SliderTrack({ label, value, min, max, step, reading, onChange, onSettle }: SliderTrackProps) {
+  const palette = usePalette();
+  // A value that arrives a frame late would pull the thumb back from under the finger.
+  const [heldAt, setHeldAt] = useState<number>();
+  return (
+    <NativeSlider
+      aria-label={label}
+      aria-valuetext={reading}
+      tapToSeek
+      value={heldAt ?? value}
+      minimumValue={min}
+      maximumValue={max}
+      step={step}
+      minimumTrackTintColor={palette.primary}
+      maximumTrackTintColor={palette.outline}
+      thumbTintColor={palette.primaryStrong}
+      style={styles.track}
+      onSlidingStart={() => setHeldAt(value)}
+      onValueChange={onChange}
+      onSlidingComplete={(settled) => {
+        setHeldAt(undefined);
+        onSettle?.(settled);
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ track: { flex: 1, height: TOUCH_TARGET } });
