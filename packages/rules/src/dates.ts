@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc';
+import utc from 'dayjs/plugin/utc.js';
 
 // A date is `YYYY-MM-DD` in no timezone. Sums run in UTC, where no day is short, long or skipped.
 dayjs.extend(utc);
