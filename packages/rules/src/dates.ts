@@ -9,7 +9,16 @@ export const DATE_FORMAT = 'YYYY-MM-DD';
 /** 0 is Sunday. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
-export const localDate = (moment: Date = new Date()): string => dayjs(moment).format(DATE_FORMAT);
+/** The device's date. A new formatter asks the system for its timezone, where Hermes's `Date` keeps the first it saw. */
+export function localDate(moment: Date = new Date()): string {
+  const written = new Intl.DateTimeFormat('en-US', {
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  }).format(moment);
+  const [month, day, year] = written.match(/\d+/g) ?? [];
+  return `${year}-${month}-${day}`;
+}
 
 /** The date in UTC+14, which no correct clock is past. */
 export const latestDateOnEarth = (moment: Date = new Date()): string =>
@@ -54,4 +63,13 @@ export function monthGrid(date: string, weekStart: Weekday): (string | null)[][]
   return Array.from({ length: Math.ceil((lead + dates.length) / 7) }, (_, week) =>
     Array.from({ length: 7 }, (_, day) => dates[week * 7 + day - lead] ?? null),
   );
+}
+
+const YEARS_REMEMBERED = 50;
+
+/** The same day of the month, one month ago and in each earlier year, latest first. */
+export function anniversariesOf(date: string): { date: string; monthsAgo: number }[] {
+  return [1, ...Array.from({ length: YEARS_REMEMBERED }, (_, years) => 12 * (years + 1))]
+    .map((monthsAgo) => ({ date: addMonths(date, -monthsAgo), monthsAgo }))
+    .filter((earlier) => dayOfMonth(earlier.date) === dayOfMonth(date));
 }

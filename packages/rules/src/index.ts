@@ -16,3 +16,4 @@ export * from './date-names';
 export * from './dates';
 export * from './limit-check';
 export * from './page-operations';
+export * from './reminder-plan';

@@ -56,14 +56,12 @@ export function streakOf(visitedDates: Iterable<string>, today = latestDateOnEar
 
 export type CachedStreak = Pick<User, 'streakCurrent' | 'streakBest' | 'lastDailyDate'>;
 
-/** The streak on a device that may not have pulled every visit yet: the account's cached figures stand in. */
-export function streakWithCache(visited: ReadonlySet<string>, cache: CachedStreak, today: string): Streak {
+/** The streak on a device that has not pulled every visit yet: the account's cached figures stand in. */
+export function streakWithCache(visited: Iterable<string>, cache: CachedStreak, today: string): Streak {
   const { streakCurrent, streakBest, lastDailyDate } = cache;
-  const known = streakOf(visited, today);
-  const isLevel =
-    known.best >= streakBest && streakOf(visited, lastDailyDate ?? today).current >= streakCurrent;
-  if (!lastDailyDate || (isLevel && visited.has(lastDailyDate))) return known;
-  const cached = Array.from({ length: streakCurrent }, (_, back) => addDays(lastDailyDate, -back));
+  const cached = lastDailyDate
+    ? Array.from({ length: streakCurrent }, (_, back) => addDays(lastDailyDate, -back))
+    : [];
   const streak = streakOf([...visited, ...cached], today);
   return { ...streak, best: Math.max(streak.best, streakBest) };
 }

@@ -1,16 +1,14 @@
+import { Celebration } from '@/components/daily/Celebration';
+import { DailyBoard } from '@/components/daily/DailyBoard';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { Button, Column, Text } from '@/components/ui';
-import { openPage } from '@/lib/navigation';
-import { useStreak } from '@/stores/streak';
-import { ensureDayPage } from '@/stores/today';
+import { formatDate } from '@/lib/locale';
+import { useToday } from '@/stores/today';
 
 export default function DailyTab() {
   return (
-    <TabScreen title="Daily">
-      <Column>
-        <Text testID="streak-current">{useStreak().current}</Text>
-        <Button testID="today-page" label="Open today's page" onPress={() => openPage(ensureDayPage())} />
-      </Column>
+    <TabScreen title="Daily" subtitle={formatDate(useToday(), 'weekday-day-month')}>
+      <DailyBoard />
+      <Celebration />
     </TabScreen>
   );
 }

@@ -1,25 +1,32 @@
 import type { Visit } from '@junk-journal/records';
-import { milestonesReached, streakWithCache, type CachedStreak, type Streak } from '@junk-journal/rules';
+import { milestonesReached, streakOf, streakWithCache, type Streak } from '@junk-journal/rules';
 import { useMemo } from 'react';
-import { useJournals } from './account';
+import { deviceStore, useJournals } from './account';
 import { useSession } from './session';
 import { useToday } from './today';
 
-const NO_STREAK: CachedStreak = { streakCurrent: 0, streakBest: 0, lastDailyDate: null };
+type Visits = ReadonlyMap<string, Visit>;
 
-const datesOf = (visits: ReadonlyMap<string, Visit>) =>
-  new Set(Array.from(visits.values(), ({ date }) => date));
+// Several screens ask, and ten years hold 3,650 visits.
+const datesByTable = new WeakMap<Visits, ReadonlySet<string>>();
 
-export function useVisitedDates(): ReadonlySet<string> {
-  const visits = useJournals((snapshot) => snapshot.tables.visit);
-  return useMemo(() => datesOf(visits), [visits]);
+function datesOf(visits: Visits): ReadonlySet<string> {
+  const dates = datesByTable.get(visits) ?? new Set(Array.from(visits.values(), ({ date }) => date));
+  datesByTable.set(visits, dates);
+  return dates;
 }
+
+export const useVisitedDates = (): ReadonlySet<string> => useJournals(({ tables }) => datesOf(tables.visit));
 
 export function useStreak(): Streak {
   const visited = useVisitedDates();
   const today = useToday();
-  const cache = useSession((session) => session.user) ?? NO_STREAK;
-  return useMemo(() => streakWithCache(visited, cache, today), [visited, cache, today]);
+  const hasHistory = useJournals(() => deviceStore().hasHistory);
+  const cache = useSession(({ user }) => (hasHistory ? null : user));
+  return useMemo(
+    () => (cache ? streakWithCache(visited, cache, today) : streakOf(visited, today)),
+    [visited, cache, today],
+  );
 }
 
 /** The milestones, in days, whose stickers the user has earned. A broken streak keeps them. */

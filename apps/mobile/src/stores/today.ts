@@ -1,4 +1,3 @@
-import type { Page } from '@junk-journal/records';
 import {
   addingPage,
   dayPageId,
@@ -7,33 +6,47 @@ import {
   ensuringVisit,
   freshDayPage,
   localDate,
-  visitId,
   type Edit,
 } from '@junk-journal/rules';
 import { create } from 'zustand';
-import { accountId, deviceStore } from './account';
+import { deviceTimeZone } from '@/lib/locale';
+import { accountId, deviceStore, readNote, writeNote } from './account';
+import { useSession } from './session';
+import { useSync } from './sync';
 
-const useCalendarDay = create(() => ({ today: localDate() }));
+/** The last date whose page this device has seen to. If that page is missing now, it was deleted for good. */
+const PAGED_NOTE = 'paged-day';
+
+const readClock = () => ({ today: localDate(), timeZone: deviceTimeZone() });
+const useClock = create(readClock);
 
 /** The device's date, as of the last time that the app was in use. */
-export const useToday = (): string => useCalendarDay((state) => state.today);
+export const useToday = (): string => useClock((clock) => clock.today);
+export const useTimeZone = (): string | null => useClock((clock) => clock.timeZone);
 
 /** A new day's page and what it starts with. Only a page that the user `asked` for overrides a deletion. */
 function newDayEdits(date: string, { asked }: { asked: boolean }): Edit[] {
-  const page: Page = freshDayPage(accountId(), date, deviceStore().snapshot.tables.page.values());
+  const page = freshDayPage(accountId(), date, deviceStore().snapshot.tables.page.values());
   return [asked ? addingPage(page, 'date') : ensuring('page', page, 'date')];
 }
 
-/** Counts today as visited and gives it its page, once. */
+/** A returning user's new device pulls first, or it would start the day on the wrong paper. */
+function isAwaitingHistory(): boolean {
+  const isReturning = Boolean(useSession.getState().user?.lastDailyDate);
+  return isReturning && !deviceStore().hasHistory && useSync.getState().status !== 'offline';
+}
+
+/** Counts today as visited and gives it its page. Safe to repeat. */
 export function visitToday(): void {
-  const [userId, store, today] = [accountId(), deviceStore(), localDate()];
-  // A day that has its visit has had its page, so one that is missing now was deleted for good.
-  const isNewDay = !store.snapshot.tables.visit.has(visitId(userId, today));
-  void store.commit([
+  const [userId, clock] = [accountId(), readClock()];
+  const needsPage = readNote(PAGED_NOTE) !== clock.today && !isAwaitingHistory();
+  void deviceStore().commit([
     ...ensuringDailyRecords(userId),
-    ...(isNewDay ? [ensuringVisit(userId, today), ...newDayEdits(today, { asked: false })] : []),
+    ensuringVisit(userId, clock.today),
+    ...(needsPage ? newDayEdits(clock.today, { asked: false }) : []),
   ]);
-  useCalendarDay.setState({ today });
+  if (needsPage) writeNote(PAGED_NOTE, clock.today);
+  useClock.setState(clock);
 }
 
 /** The id of a day's page, which is made, or taken out of the bin, if need be. The streak is not touched. */

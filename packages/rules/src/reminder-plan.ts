@@ -1,0 +1,30 @@
+import { addDays, weekdayOf, type Weekday } from './dates';
+
+export interface TimeOfDay {
+  hour: number;
+  minute: number;
+}
+
+export interface ReminderPlan {
+  /** Each repeats weekly, without end. */
+  weekdays: Weekday[];
+  dates: string[];
+}
+
+const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
+/** With two opened dates, the plan still keeps under the 64 pending notifications that iOS allows. */
+const WEEKS_AHEAD = 26;
+
+/**
+ * Reminders for every day but the opened ones, which lie in the coming week. A repeating reminder cannot skip a day
+ * and one-offs run out, so the other weekdays repeat, and an opened day's weekday gets one-offs from next week on.
+ */
+export function reminderPlan(openedDates: readonly string[]): ReminderPlan {
+  const skipped = openedDates.map(weekdayOf);
+  return {
+    weekdays: WEEKDAYS.filter((weekday) => !skipped.includes(weekday)),
+    dates: openedDates.flatMap((date) =>
+      Array.from({ length: WEEKS_AHEAD }, (_, week) => addDays(date, 7 * (week + 1))),
+    ),
+  };
+}
