@@ -1,4 +1,5 @@
 export * from './brushes';
+export * from './cut-out';
 export * from './editing';
 export * from './geometry';
 export * from './painter';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { assetSchema } from './asset';
 import {
   contentSummarySchema,
   countSchema,
@@ -8,12 +9,15 @@ import {
   trackedSchema,
 } from './basics';
 import { LIMITS } from './limits';
+import { picturePayloadSchema } from './payloads';
 
 /** How an item is filed in the personal library. */
 export const filingSchema = z.object({
-  name: z.string().trim().max(LIMITS.titleLength),
-  tags: z.array(z.string().trim().min(1).max(30)).max(30),
-  folderIds: z.array(idSchema).max(200),
+  name: z.string().trim().max(LIMITS.titleLength, `Keep the name to ${LIMITS.titleLength} characters`),
+  tags: z
+    .array(z.string().trim().min(1).max(LIMITS.tagLength, `Keep each tag to ${LIMITS.tagLength} characters`))
+    .max(LIMITS.tagsPerItem, `Use up to ${LIMITS.tagsPerItem} tags`),
+  folderIds: z.array(idSchema).max(LIMITS.folders),
   useCount: countSchema,
   usedAt: instantSchema.nullable(),
 });
@@ -23,6 +27,8 @@ export const favouriteSchema = trackedSchema.extend({
   userId: idSchema,
   targetType: z.enum(['asset', 'template']),
   targetId: idSchema,
+  /** The asset as it was when hearted, so that it shows without the catalogue and after it is retired. */
+  asset: assetSchema.optional(),
 });
 
 /** Something of the user's own. It holds its picture, shape or layout as elements, as a page does. */
@@ -31,6 +37,11 @@ export const scrapSchema = trackedSchema.extend({
   ...contentSummarySchema.shape,
   ownerId: idSchema,
   kind: z.enum(['picture', 'shape', 'component']),
+  /** What its elements show, so that a device can fetch the files without reading them. They never change. */
+  pictures: z
+    .array(picturePayloadSchema.pick({ assetId: true, imageKey: true }))
+    .max(LIMITS.mergedElementsPerPage)
+    .default([]),
 });
 
 export const folderSchema = trackedSchema.extend({ name: titleSchema, position: z.number() });

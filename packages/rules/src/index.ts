@@ -17,3 +17,4 @@ export * from './dates';
 export * from './limit-check';
 export * from './page-operations';
 export * from './reminder-plan';
+export * from './library';

@@ -1,5 +1,11 @@
+import { TODAYS_PAGE } from '@/components/assets/destinations';
+import { LibraryView } from '@/components/favourites/LibraryView';
 import { TabScreen } from '@/components/shell/TabScreen';
 
-export default function FavouritesTab() {
-  return <TabScreen title="Favourites">{null}</TabScreen>;
+export default function FavouritesScreen() {
+  return (
+    <TabScreen title="Favourites">
+      <LibraryView destination={TODAYS_PAGE} />
+    </TabScreen>
+  );
 }

@@ -1,0 +1,99 @@
+import { chance } from '@junk-journal/canvas';
+import { LIMITS, PAGE_SIZE, type Asset, type PageElement } from '@junk-journal/records';
+import { adding, copyElement, freshElement, removing, Z_STEP, zAbove, type Edit } from '@junk-journal/rules';
+import { notify } from '@/components/ui';
+import { counted } from '@/lib/counted';
+import { newId } from '@/lib/ids';
+import { openPage } from '@/lib/navigation';
+import { deviceStore } from '@/stores/account';
+import { insertElements, pageElements, perform, select, useEditor } from '@/stores/editor';
+import { ensureDayPage } from '@/stores/today';
+import { backdropContent } from './insertable';
+
+/** One item's elements, bottom first, around the page's centre. */
+type Layout = readonly PageElement[];
+
+/** The page that picked items go to. Each function says whether there was room, and tells the user if not. */
+export interface Destination {
+  label: string;
+  place(layouts: readonly Layout[]): Promise<boolean>;
+  fill(image: Asset): Promise<boolean>;
+}
+
+const SCATTER = { x: 520, y: 800 };
+
+/** All the elements, from `z` upwards. Items after the first are strewn about, so that each can be seen. */
+function strewn(layouts: readonly Layout[], z = 0): PageElement[] {
+  return layouts
+    .flatMap((layout, index) => {
+      const away = (seed: number) => (index === 0 ? 0 : chance(seed, index) - 0.5);
+      return layout.map((element) => ({
+        ...element,
+        x: element.x + away(1) * SCATTER.x,
+        y: element.y + away(2) * SCATTER.y,
+      }));
+    })
+    .map((element, index) => ({ ...element, z: z + index * Z_STEP }));
+}
+
+const isBackdrop = ({ kind, locked, payload }: PageElement) =>
+  kind === 'image' &&
+  locked &&
+  payload.assetId !== undefined &&
+  payload.width === PAGE_SIZE.width &&
+  payload.height === PAGE_SIZE.height;
+
+/** Under everything and locked, so that it is not dragged by mistake. It takes the place of the last one. */
+function filling(pageId: string, present: Layout, image: Asset): Edit[] {
+  const [bottom] = present;
+  const z = (bottom?.z ?? Z_STEP) - Z_STEP;
+  return [
+    ...(bottom && isBackdrop(bottom) ? [removing('element', bottom)] : []),
+    adding('element', freshElement(backdropContent(image), { id: newId(), pageId, z, locked: true })),
+  ];
+}
+
+export function editedPage(onInserted: () => void): Destination {
+  const reported = (isInserted: boolean) => {
+    if (isInserted) onInserted();
+    return isInserted;
+  };
+  return {
+    label: 'Add to page',
+    place: async (layouts) => reported(insertElements(strewn(layouts))),
+    async fill(image) {
+      select([]);
+      return reported(perform(filling(useEditor.getState().pageId, pageElements(), image)));
+    },
+  };
+}
+
+async function editToday(editsFor: (pageId: string, present: Layout) => Edit[]): Promise<boolean> {
+  const store = deviceStore();
+  const pageId = ensureDayPage();
+  const close = await store.openElements(pageId);
+  const present = store.snapshot.elements.get(pageId) ?? [];
+  const edits = editsFor(pageId, present);
+  const growth = edits.reduce((sum, { after }) => sum + (after ? 1 : -1), 0);
+  const room = Math.max(0, LIMITS.elementsPerPage - present.length);
+  const fits = growth <= room;
+  if (fits) void store.commit(edits);
+  close();
+  const lack = room === 0 ? 'is full' : `has room for only ${counted(room, 'more element')}`;
+  const message = fits
+    ? 'Added to today’s page'
+    : `Today’s page ${lack}. A page holds up to ${LIMITS.elementsPerPage}.`;
+  notify(message, { label: 'Open', onPress: () => openPage(pageId) });
+  return fits;
+}
+
+export const TODAYS_PAGE: Destination = {
+  label: 'Add to today’s page',
+  place: (layouts) =>
+    editToday((pageId, present) =>
+      strewn(layouts, zAbove(present)).map((element) =>
+        adding('element', copyElement(element, newId(), pageId)),
+      ),
+    ),
+  fill: (image) => editToday((pageId, present) => filling(pageId, present, image)),
+};

@@ -1,0 +1,49 @@
+import { boxCentre, frameAround, PAGE_BOX } from '@junk-journal/canvas';
+import type { Tables } from '@junk-journal/device-store';
+import type { ElementContent, PageElement, Scrap } from '@junk-journal/records';
+import { addingScrap, byStacking, freshElement, removing, scrapIdFor } from '@junk-journal/rules';
+import { newId } from '@/lib/ids';
+import { accountId, deviceStore, useJournals } from './account';
+import { commitWithUndo } from './undoable-action';
+
+type Labels = Partial<Pick<Scrap, 'name' | 'tags' | 'folderIds'>>;
+
+/** Undefined for content that can be kept only as a component. */
+export const scrapIdOf = (content: ElementContent): string | undefined => scrapIdFor(accountId(), content);
+
+export function liveScrap(tables: Tables, id: string | undefined): Scrap | undefined {
+  const scrap = tables.scrap.get(id ?? '');
+  return scrap?.deletedAt ? undefined : scrap;
+}
+
+export const useIsScrap = (id: string | undefined): boolean =>
+  useJournals(({ tables }) => liveScrap(tables, id) !== undefined);
+
+/** Keeps pictures and shapes in one action, and gives how many the library did not have yet. */
+export function keepScraps(contents: readonly ElementContent[], labels: Labels = {}): number {
+  const { tables } = deviceStore().snapshot;
+  const byId = new Map(contents.map((content) => [scrapIdOf(content), content]));
+  const additions = [...byId].flatMap(([id, content]) => {
+    if (!id || liveScrap(tables, id)) return [];
+    const kind = content.kind === 'shape' ? 'shape' : 'picture';
+    const element = freshElement(content, { id, pageId: id });
+    return [addingScrap({ id, ownerId: accountId(), kind, ...labels }, [element])];
+  });
+  void deviceStore().commit(additions.flat());
+  return additions.length;
+}
+
+export function toggleScrap(content: ElementContent, name = ''): void {
+  const scrap = liveScrap(deviceStore().snapshot.tables, scrapIdOf(content));
+  if (scrap) commitWithUndo([removing('scrap', scrap)], 'Removed from Favourites');
+  else keepScraps([content], { name });
+}
+
+export function keepComponent(elements: readonly PageElement[], labels: Labels): void {
+  const [from, to] = [frameAround(elements), boxCentre(PAGE_BOX)];
+  const layout = [...elements]
+    .sort(byStacking)
+    .map((element) => ({ ...element, x: element.x + to.x - from.x, y: element.y + to.y - from.y }));
+  const edits = addingScrap({ id: newId(), ownerId: accountId(), kind: 'component', ...labels }, layout);
+  commitWithUndo(edits, 'Saved to Favourites');
+}
