@@ -12,9 +12,9 @@ import type {
 import { adding, changing, type Edit } from './edit';
 import { copyElement, freshTracking, NO_CONTENT } from './fresh';
 import { derivedId, favouriteId } from './ids';
-import { localDate } from './streak';
+import { localDate } from './dates';
 
-const UNFILED: Filing = { name: '', tags: [], folderIds: [], useCount: 0, usedAt: null };
+export const UNFILED: Filing = { name: '', tags: [], folderIds: [], useCount: 0, usedAt: null };
 
 export function freshFavourite(
   fields: Pick<Favourite, 'userId' | 'targetType' | 'targetId'> & Partial<Favourite>,

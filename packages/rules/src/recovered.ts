@@ -1,5 +1,6 @@
 import type { Entity, IndexRecord } from '@junk-journal/records';
 import { colourCover, DEFAULT_PAPER, freshJournal, freshPage, freshTracking, NO_CONTENT } from './fresh';
+import { UNFILED } from './library';
 
 export interface Tombstone {
   id: string;
@@ -16,5 +17,5 @@ export function recovered({ id, entity, parentId, date }: Tombstone, ownerId: st
   if (entity === 'page') return freshPage({ id, journalId: parentId ?? '', date });
   const holder = { ...freshTracking(id), ...NO_CONTENT, ownerId };
   if (entity === 'ownTemplate') return { ...holder, title: TITLE, background: DEFAULT_PAPER };
-  return { ...holder, kind: 'component', name: TITLE, tags: [], folderIds: [], useCount: 0, usedAt: null };
+  return { ...holder, ...UNFILED, kind: 'component', name: TITLE, pictures: [] };
 }

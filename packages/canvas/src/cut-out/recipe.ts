@@ -21,4 +21,4 @@ export function cutOut(picture: Patch, cut: Cut): Patch | null {
   return trimmed(cut.by === 'tracing' ? lassoed(picture, cut.outline) : picture);
 }
 
-export const withEdge = (scrap: Patch, edge: ScrapEdge, seed: number): Patch => EDGES[edge](scrap, seed);
+export const withScrapEdge = (scrap: Patch, edge: ScrapEdge, seed: number): Patch => EDGES[edge](scrap, seed);

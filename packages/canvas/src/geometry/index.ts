@@ -6,3 +6,4 @@ export * from './paper';
 export * from './picture-frame';
 export * from './shapes';
 export * from './picture-fit';
+export { chance } from './noise';

@@ -25,8 +25,9 @@ export function AssetPicture({ assetId, size, fills, served, onBroken }: AssetPi
       recyclingKey={assetId}
       contentFit={fills ? 'cover' : 'contain'}
       loading="eager"
+      pointerEvents="none"
       accessibilityLabel=""
-      style={{ width: size, height: size, pointerEvents: 'none' }}
+      style={{ width: size, height: size }}
       onError={onBroken}
     />
   );

@@ -5,7 +5,7 @@ import {
   overlapOfBoxes,
   scaleSize,
   splitSheet,
-  withEdge,
+  withScrapEdge,
   type Box,
   type Cut,
   type Patch,
@@ -73,7 +73,7 @@ export async function makeScraps(
   const unitsPerPixel = (split ? SHEET_SIDE : SCRAP_SIDE) / Math.max(whole.width, whole.height);
   const contents: ElementContent[] = [];
   for (const piece of split ? splitSheet(whole) : [whole]) {
-    const scrap = withEdge(piece, edge, seedOf(imageKey));
+    const scrap = withScrapEdge(piece, edge, seedOf(imageKey));
     const payload = {
       imageKey: await pictures.keep(await encodePatch(scrap)),
       ...scaleSize(scrap, unitsPerPixel),

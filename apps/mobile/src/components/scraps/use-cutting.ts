@@ -3,7 +3,7 @@ import {
   cutOut,
   DEFAULT_TOLERANCE,
   suggestedTolerance,
-  withEdge,
+  withScrapEdge,
   type Box,
   type Cut,
   type Point,
@@ -49,7 +49,7 @@ export function useCutting(imageKey: string) {
   // The slider's thumb does not wait for the pixels.
   const shownCut = useDeferredValue(cut);
   const bare = useMemo(() => picture && cutOut(picture, shownCut), [picture, shownCut]);
-  const result = useMemo(() => bare && withEdge(bare, edge, seedOf(imageKey)), [bare, edge, imageKey]);
+  const result = useMemo(() => bare && withScrapEdge(bare, edge, seedOf(imageKey)), [bare, edge, imageKey]);
   // Counting takes longer than lifting, so it does not follow the slider.
   const stickerCount = useMemo(() => {
     const sheet =
