@@ -22,6 +22,7 @@ function picture(width, height, colourAt) {
 const within = (x, y, [left, top, width, height]) =>
   x >= left && x < left + width && y >= top && y < top + height;
 const pixel = (patch, x, y) => [...reframed(patch, { x, y, width: 1, height: 1 }).data];
+const bytesOf = ({ data }) => Buffer.from(data).toString('base64');
 const boxOf = ({ x, y, width, height }) => [x, y, width, height];
 const areaOf = (patch) => alphaOf(patch).reduce((sum, alpha) => sum + alpha / 255, 0);
 const lit = (colour, by) => colour.map((value, channel) => (channel < 3 ? Math.min(255, value + by) : value));
@@ -55,7 +56,7 @@ describe('lifting off a background', () => {
     expect(pixel(scrap, 40, 60)[3]).toBeGreaterThan(0);
     expect(pixel(scrap, 40, 60)[3]).toBeLessThan(255);
     expect(pixel(scrap, 42, 60)).toEqual(WHITE);
-    expect(photo).toEqual(receiptPhoto(1));
+    expect(bytesOf(photo)).toBe(bytesOf(receiptPhoto(1)));
   });
 
   it('takes away more as the tolerance rises, down to nothing', () => {
@@ -158,11 +159,10 @@ describe('edges', () => {
       [...Array(20).keys()].find((y) => pixel(torn, 25 + step * 5, y)[3] > 127),
     );
     expect(new Set(firstRows).size).toBeGreaterThan(2);
-    expect(reframed(torn, { x: 20, y: 20, width: 260, height: 160 }).data).toEqual(
-      picture(260, 160, () => RED).data,
-    );
-    expect(withScrapEdge(paper, 'torn', 7).data).toEqual(torn.data);
-    expect(withScrapEdge(paper, 'torn', 8).data).not.toEqual(torn.data);
+    const middle = reframed(torn, { x: 20, y: 20, width: 260, height: 160 });
+    expect(bytesOf(middle)).toBe(bytesOf(picture(260, 160, () => RED)));
+    expect(bytesOf(withScrapEdge(paper, 'torn', 7))).toBe(bytesOf(torn));
+    expect(bytesOf(withScrapEdge(paper, 'torn', 8))).not.toBe(bytesOf(torn));
   });
 
   it('does not tear a thin strip away', () => {
