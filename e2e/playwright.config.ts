@@ -1,9 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_FLAGS, findChromium } from '../scripts/chromium';
-import { PORT, SERVER_URL } from './support/server';
+import { PORT, SERVER_URL, SMTP_PORT } from './support/server';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
+  globalSetup: './support/mailbox.ts',
   fullyParallel: true,
   forbidOnly: true,
   timeout: 150_000,
@@ -25,7 +26,7 @@ export default defineConfig({
   webServer: {
     command: 'tsx ../apps/server/src/stand-in.ts',
     url: `${SERVER_URL}/api/health`,
-    env: { PORT: String(PORT), HOST: '127.0.0.1' },
+    env: { PORT: String(PORT), HOST: '127.0.0.1', SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}` },
     timeout: 180_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
   },

@@ -11,7 +11,7 @@ import { joinOtherTabs } from '@/lib/other-tabs';
 import { queryClient } from '@/lib/query-client';
 import { serverAddress } from '@/lib/server-address';
 import { readToken, storeToken } from '@/lib/session-token';
-import { openAccount } from './account';
+import { deviceStore, openAccount } from './account';
 
 const USER_KEY = 'user';
 
@@ -81,6 +81,19 @@ export async function endSession({ expired }: { expired: boolean }): Promise<voi
   useSession.setState({ phase: 'signed-out', token: null, expired });
   await storeToken(null);
   otherTabs.announce();
+}
+
+/** Signing out works offline too; the server then learns nothing, and the token is gone from here. */
+export async function signOut(): Promise<void> {
+  backend.signOut().catch(() => undefined);
+  await endSession({ expired: false });
+}
+
+/** Removes a deleted account from this device. */
+export async function forgetAccount(): Promise<void> {
+  await endSession({ expired: false });
+  await deviceStore().erase();
+  await AsyncStorage.removeItem(USER_KEY);
 }
 
 /** Takes the server's latest word on the signed-in user. */

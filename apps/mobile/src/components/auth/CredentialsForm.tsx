@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema, signUpSchema } from '@junk-journal/records';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { Button, FormField, IconButton, Notice } from '@/components/ui';
 import { messageOf } from '@/lib/message-of';
 import { backend, beginSession, useSession } from '@/stores/session';
 import { space } from '@/theme';
+import { EmailField } from './EmailField';
 
 type Intent = 'signIn' | 'signUp';
 
@@ -18,7 +20,7 @@ export function CredentialsForm() {
   const lastEmail = useSession((session) => session.user?.email ?? '');
   const [intent, setIntent] = useState<Intent>('signIn');
   const [revealed, setRevealed] = useState(false);
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const { control, handleSubmit, setError, setFocus, getValues, formState } = useForm({
     defaultValues: { email: expired ? lastEmail : '', password: '' },
     resolver: zodResolver(signInSchema),
   });
@@ -40,14 +42,9 @@ export function CredentialsForm() {
   return (
     <View style={styles.form}>
       {expired && <Notice tone="note" message="Please sign in again. Your work is safe on this device." />}
-      <FormField
+      <EmailField
         control={control}
         name="email"
-        label="E-mail"
-        keyboardType="email-address"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
@@ -72,8 +69,25 @@ export function CredentialsForm() {
         }
       />
       {failure && <Notice tone="error" message={failure} />}
-      <Button label="Sign in" busy={busyWith === 'signIn'} disabled={formState.isSubmitting} onPress={() => submit('signIn')} />
-      <Button label="Create account" variant="tinted" busy={busyWith === 'signUp'} disabled={formState.isSubmitting} onPress={() => submit('signUp')} />
+      <Button
+        label="Sign in"
+        busy={busyWith === 'signIn'}
+        disabled={formState.isSubmitting}
+        onPress={() => submit('signIn')}
+      />
+      <Button
+        label="Create account"
+        variant="tinted"
+        busy={busyWith === 'signUp'}
+        disabled={formState.isSubmitting}
+        onPress={() => submit('signUp')}
+      />
+      <Button
+        label="Forgot your login?"
+        variant="plain"
+        compact
+        onPress={() => router.push({ pathname: '/reset', params: { email: getValues('email') } })}
+      />
     </View>
   );
 }

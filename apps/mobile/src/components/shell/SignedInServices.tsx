@@ -3,6 +3,7 @@ import { useReminders } from '@/components/daily/use-reminders';
 import { usePagePainting } from '@/components/page-view/use-page-painting';
 import { SyncService } from '@/components/sync/SyncService';
 import { useKeptLibraryFiles } from '@/stores/library-files';
+import { useReceiptRetries } from '@/stores/billing';
 
 /** What runs for as long as somebody is signed in, whichever screen shows. */
 export function SignedInServices() {
@@ -11,4 +12,6 @@ export function SignedInServices() {
   usePagePainting();
   useKeptLibraryFiles();
   return <SyncService />;
+  useReceiptRetries();
+  return null;
 }
