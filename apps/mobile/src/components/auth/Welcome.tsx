@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { space } from '@/theme';
+import { WelcomeCollage } from './WelcomeCollage';
 
 export function Welcome() {
   return (
     <View style={styles.welcome}>
+      <WelcomeCollage />
       <Text role="heading" variant="display" centred>
         Junk Journal
       </Text>
@@ -15,4 +17,6 @@ export function Welcome() {
   );
 }
 
-const styles = StyleSheet.create({ welcome: { alignItems: 'center', gap: space.xs, marginBottom: space.md } });
+const styles = StyleSheet.create({
+  welcome: { alignItems: 'center', gap: space.xs, marginBottom: space.md },
+});

@@ -1,0 +1,65 @@
+import { assetFileUrl, reviseAsset } from '@junk-journal/backend-client';
+import type { Asset, AssetLabels, AssetRevision } from '@junk-journal/records';
+import { useMutation } from '@tanstack/react-query';
+import { API, backend } from '../../lib/session';
+import { Button } from '../ui/Button';
+import { Failure } from '../ui/Failure';
+import { Labelled } from '../ui/Labelled';
+import { Tick } from '../ui/Tick';
+import { CategorySelect } from './CategorySelect';
+
+interface AssetCardProps {
+  asset: Asset;
+  published: boolean;
+}
+
+const labelsIn = (form: FormData): AssetLabels => ({
+  name: String(form.get('name')),
+  category: String(form.get('category')),
+  tags: String(form.get('tags'))
+    .split(/[,;]/)
+    .filter((tag) => tag.trim()),
+  isPremium: form.has('premium'),
+});
+
+export function AssetCard({ asset, published }: AssetCardProps) {
+  const { mutate, error, isPending, isSuccess, reset } = useMutation({
+    mutationFn: (revision: AssetRevision) => reviseAsset(backend.request, asset.id, revision),
+  });
+  return (
+    <form
+      aria-label={asset.name}
+      className="flex flex-col gap-2"
+      onChange={reset}
+      onSubmit={(event) => {
+        event.preventDefault();
+        const form = new FormData(event.currentTarget, event.nativeEvent.submitter);
+        mutate({ ...labelsIn(form), published: form.has('flip') ? !published : published });
+      }}
+    >
+      <img
+        src={assetFileUrl(API, asset.id, 'thumb')}
+        alt=""
+        loading="lazy"
+        className="h-32 rounded-lg bg-paper object-contain p-2"
+      />
+      <Labelled label="Name">
+        <input name="name" defaultValue={asset.name} required className="control" />
+      </Labelled>
+      <Labelled label="Tags, with commas">
+        <input name="tags" defaultValue={asset.tags.join(', ')} className="control" />
+      </Labelled>
+      <CategorySelect defaultValue={asset.category} />
+      <Tick label="Premium" name="premium" defaultChecked={asset.isPremium} />
+      <Failure error={error} />
+      <div className="flex gap-2">
+        <Button type="submit" disabled={isPending}>
+          {isSuccess ? 'Saved' : 'Save'}
+        </Button>
+        <Button type="submit" name="flip" variant={published ? 'plain' : 'filled'} disabled={isPending}>
+          {published ? 'Retire' : 'Publish'}
+        </Button>
+      </div>
+    </form>
+  );
+}
