@@ -1,7 +1,7 @@
 import { BRUSHES } from '@junk-journal/records';
 import { describe, expect, it } from 'vitest';
-import { boxContains, paintedBounds } from '../geometry';
-import { SK } from '../painter';
+import { boxContains, paintedBounds, snapToPixels } from '../geometry';
+import { inkColour, SK } from '../painter';
 import { along, capture, largestDifference, place, render, shape, stroke, text } from '../testing/pictures';
 import { InkTrail, isPlainBrush, plainInkAttributes, ShownInk } from '.';
 
@@ -52,6 +52,27 @@ describe.each(BRUSHES)('%s', (brush) => {
       .within()
       .map(([, , , alpha]) => alpha);
     expect(alphas.reduce((a, b) => Math.max(a, b))).toBeLessThanOrEqual(103);
+  });
+
+  it('looks the same when grown patch by patch', async () => {
+    const [first, ...rest] = LOOP;
+    const trail = new InkTrail(stroke({ brush, points: LOOP }).payload, first);
+    const shown = new ShownInk();
+    const grown = await capture((canvas, painter) => {
+      for (const point of rest) {
+        trail.add(point);
+        const patch = snapToPixels(shown.update([trail]), 1);
+        canvas.save();
+        canvas.clipRect(patch, SK.intersect, false);
+        canvas.clear(inkColour('#ffffff'));
+        for (const { pieces } of shown.within(patch)) painter.paintLiveInk(canvas, trail, pieces);
+        canvas.restore();
+      }
+    }, { ground: '#ffffff' });
+    const settled = await drawn({ brush, points: LOOP }, { ground: '#ffffff' });
+    // Skia smooths an edge a little differently where a path is cut off.
+    const apart = grown.bytes.filter((value, at) => Math.abs(value - settled.bytes[at]) > 64);
+    expect(apart).toHaveLength(0);
   });
 
   it('looks the same live as settled, in whichever element it lands', async () => {
@@ -155,7 +176,7 @@ describe('a growing pen-down', () => {
     expect(shown.update([trail])).toBeNull();
     trail.add([9004, 0, 0.5]);
     const changed = shown.update([trail]);
-    expect(changed.width).toBeLessThan(250);
+    expect(changed.width).toBeLessThan(70);
     expect(boxContains(changed, { x: 9004, y: 0 })).toBe(true);
     expect(shown.within(changed)[0].pieces.length).toBeLessThanOrEqual(4);
     expect(shown.update([]).width).toBeGreaterThan(9000);

@@ -4,7 +4,9 @@ import { mix } from '../geometry/noise';
 import type { InkStyle, Sample } from './brush';
 import { BRUSH_RECIPES } from './recipes';
 
-const SAMPLES_PER_PIECE = 32;
+const SAMPLES_PER_PIECE = 24;
+/** A new point can still reshape the ink at this many samples before it. */
+const UNSETTLED_SAMPLES = 3;
 const MOST_STEPS_PER_POINT = 16;
 
 /** A stretch of a pen-down, with path data for each of its brush's coats. */
@@ -35,7 +37,8 @@ export class InkTrail {
   private readonly sealed: InkPiece[] = [];
   private tail: InkPiece | undefined;
   private readonly spacing: number;
-  private open: Sample[];
+  private readonly samples: Sample[];
+  private tailStart = 0;
   private last: Sample;
   private tip: StrokePoint;
   private curveStart: StrokePoint;
@@ -48,7 +51,7 @@ export class InkTrail {
     this.spacing = 1.5 + style.size / 12;
     this.tip = this.curveStart = [0, 0, pressure];
     this.last = { x: 0, y: 0, pressure, distance: 0, heading: { x: 1, y: 0 } };
-    this.open = [this.last];
+    this.samples = [this.last];
   }
 
   add([x, y, pressure]: StrokePoint): void {
@@ -71,8 +74,24 @@ export class InkTrail {
   /** From the start to the pen's tip. A piece that has not changed is the same object as before. */
   pieces(): InkPiece[] {
     const reachesOn = this.gapTo(this.tip) > this.spacing / 3;
-    this.tail ??= this.trace(reachesOn ? [...this.open, sampleAfter(this.last, this.tip)] : this.open);
+    const tipSample = reachesOn ? [sampleAfter(this.last, this.tip)] : [];
+    this.tail ??= this.trace([...this.samples.slice(this.tailStart), ...tipSample]);
     return [...this.sealed, this.tail];
+  }
+
+  /** How far the line has come, to hand to `boundsSince` later. */
+  get progress(): number {
+    return this.samples.length;
+  }
+
+  /** The area that ink added since some progress can touch, relative to the origin. */
+  boundsSince(progress: number): Box {
+    const [x, y] = this.tip;
+    return this.boundsOf([...this.samples.slice(Math.max(0, progress - UNSETTLED_SAMPLES)), { x, y }]);
+  }
+
+  private boundsOf(centres: readonly Point[]): Box {
+    return growBox(boxAround(centres), this.style.size + 2);
   }
 
   private gapTo([x, y]: StrokePoint): number {
@@ -82,11 +101,11 @@ export class InkTrail {
   private advanceTo(point: StrokePoint): void {
     if (this.gapTo(point) < this.spacing) return;
     this.last = sampleAfter(this.last, point);
-    this.open.push(this.last);
-    if (this.open.length < SAMPLES_PER_PIECE) return;
-    this.sealed.push(this.trace(this.open));
+    this.samples.push(this.last);
+    if (this.samples.length - this.tailStart < SAMPLES_PER_PIECE) return;
+    this.sealed.push(this.trace(this.samples.slice(this.tailStart)));
     // Pieces overlap by a step, so that no seam shows between them.
-    this.open = this.open.slice(-2);
+    this.tailStart = this.samples.length - 2;
   }
 
   private trace(stretch: readonly Sample[]): InkPiece {
@@ -97,7 +116,7 @@ export class InkTrail {
         : stretch;
     return {
       paths: BRUSH_RECIPES[this.style.brush].coats.map((coat) => coat.trace(samples, this.style)),
-      bounds: growBox(boxAround(samples), this.style.size + 2),
+      bounds: this.boundsOf(samples),
     };
   }
 }

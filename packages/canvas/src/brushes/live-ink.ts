@@ -2,35 +2,42 @@ import { overlapOfBoxes, unionOfBoxes, type Box } from '../geometry/box';
 import { coatPath, type InkPiece, type InkTrail } from './ink-trail';
 import { BRUSH_RECIPES } from './recipes';
 
-const placed = ({ origin }: InkTrail, { bounds }: InkPiece): Box => ({
-  ...bounds,
-  x: bounds.x + origin.x,
-  y: bounds.y + origin.y,
+const placed = ({ origin }: InkTrail, box: Box): Box => ({ ...box, x: box.x + origin.x, y: box.y + origin.y });
+
+interface Shown {
+  pieces: InkPiece[];
+  progress: number;
+  tipBounds: Box;
+}
+
+const shownNow = (trail: InkTrail): Shown => ({
+  pieces: trail.pieces(),
+  progress: trail.progress,
+  tipBounds: trail.boundsSince(trail.progress),
 });
 
 /** Remembers what of some growing pen-downs is on screen, so that only what changed is painted again. */
 export class ShownInk {
-  private pieces = new Map<InkTrail, InkPiece[]>();
+  private shown = new Map<InkTrail, Shown>();
 
   /** The area that differs from the last call, or null. */
   update(trails: readonly InkTrail[]): Box | null {
-    const before = this.pieces;
-    this.pieces = new Map(trails.map((trail) => [trail, trail.pieces()]));
+    const before = this.shown;
+    this.shown = new Map(trails.map((trail) => [trail, shownNow(trail)]));
     const changed = [...new Set([...before.keys(), ...trails])].flatMap((trail) => {
-      const [was, is] = [before.get(trail) ?? [], this.pieces.get(trail) ?? []];
-      return [
-        ...was.filter((piece, at) => piece !== is[at]),
-        ...is.filter((piece, at) => piece !== was[at]),
-      ].map((piece) => placed(trail, piece));
+      const [was, is] = [before.get(trail), this.shown.get(trail)];
+      if (was?.pieces.at(-1) === is?.pieces.at(-1)) return [];
+      const boxes = [...(was ? [was.tipBounds] : []), trail.boundsSince(was && is ? was.progress : 0)];
+      return boxes.map((box) => placed(trail, box));
     });
     return changed.length ? unionOfBoxes(changed) : null;
   }
 
   /** Each pen-down that touches an area, with the pieces that do. */
   within(area: Box): { trail: InkTrail; pieces: InkPiece[] }[] {
-    return Array.from(this.pieces, ([trail, pieces]) => ({
+    return Array.from(this.shown, ([trail, { pieces }]) => ({
       trail,
-      pieces: pieces.filter((piece) => overlapOfBoxes(placed(trail, piece), area)),
+      pieces: pieces.filter(({ bounds }) => overlapOfBoxes(placed(trail, bounds), area)),
     })).filter(({ pieces }) => pieces.length);
   }
 }
