@@ -2,7 +2,7 @@ import {
   applyMatrix,
   boxAround,
   boxCorners,
-  concatMatrix,
+  withMatrix,
   coverScale,
   invertMatrix,
   overlapOfBoxes,
@@ -69,13 +69,20 @@ export async function encodeSurface(surface: SkSurface, encoding: Encoding): Pro
 }
 
 /** Has the browser turn and scale the picture, so that Skia only has to lay it down pixel for pixel. */
-function drawBitmap(skia: SkiaApi, canvas: SkCanvas, bitmap: ImageBitmap, part: Box, target: Box): void {
+function drawBitmap(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  bitmap: ImageBitmap,
+  part: Box,
+  target: Box,
+  placement: Matrix,
+): void {
   const kitCanvas = (canvas as SkCanvas & { ref: KitCanvas }).ref;
   const [a = 1, c = 0, e = 0, b = 0, d = 1, f = 0] = kitCanvas.getTotalMatrix();
   const [left = 0, top = 0, right = 0, bottom = 0] = kitCanvas.getDeviceClipBounds();
   const toPixels: Matrix = [a, b, c, d, e, f];
   const covered = snapToPixels(
-    boxAround(boxCorners(target).map((corner) => applyMatrix(toPixels, corner))),
+    boxAround(boxCorners(target).map((corner) => applyMatrix(toPixels, applyMatrix(placement, corner)))),
     1,
   );
   const patch = overlapOfBoxes(covered, { x: left, y: top, width: right - left, height: bottom - top });
@@ -83,6 +90,7 @@ function drawBitmap(skia: SkiaApi, canvas: SkCanvas, bitmap: ImageBitmap, part: 
 
   const context = contextOf(patch);
   context.setTransform(a, b, c, d, e - patch.x, f - patch.y);
+  context.transform(...placement);
   context.drawImage(
     bitmap,
     part.x,
@@ -102,10 +110,9 @@ function drawBitmap(skia: SkiaApi, canvas: SkCanvas, bitmap: ImageBitmap, part: 
     patch.width * 4,
   );
   if (!image) throw new Error('There is not enough memory to paint a picture');
-  canvas.save();
-  concatMatrix(canvas, invertMatrix(toPixels));
-  canvas.drawImageOptions(image, patch.x, patch.y, SK.nearest, SK.noMipmap);
-  canvas.restore();
+  withMatrix(canvas, invertMatrix(toPixels), () =>
+    canvas.drawImageOptions(image, patch.x, patch.y, SK.nearest, SK.noMipmap),
+  );
   image.dispose();
 }
 
@@ -118,7 +125,7 @@ export async function decodePicture(skia: SkiaApi, bytes: Uint8Array, size: Size
   return {
     width,
     height,
-    draw: (canvas, part, target) => drawBitmap(skia, canvas, bitmap, part, target),
+    draw: (canvas, ...where) => drawBitmap(skia, canvas, bitmap, ...where),
     dispose: () => bitmap.close(),
   };
 }

@@ -1,6 +1,5 @@
 import type { Point } from '../geometry/box';
 import { chance, drift } from '../geometry/noise';
-import { polylinePath } from '../geometry/path-data';
 import type { Coat, Sample } from './brush';
 
 interface Tuft {
@@ -55,9 +54,6 @@ export function bristles({ name, count, spread, contact, fray = 0 }: Tuft): Coat
         });
       });
     }
-    return runs
-      .filter((run) => run.length > 1)
-      .map(polylinePath)
-      .join('');
+    return runs.filter((run) => run.length > 1);
   };
 }

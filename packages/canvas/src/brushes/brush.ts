@@ -15,9 +15,9 @@ export interface Sample extends Point {
 
 /** One layer of a medium. It is painted once over a whole pen-down, so it never darkens where it crosses itself. */
 export interface Coat {
-  /** Path data for a stretch of the centre line; a lone sample is a tap. It may depend on nothing else. */
-  trace(samples: readonly Sample[], style: InkStyle): string;
-  /** Stroke the path this wide, as a share of the brush size, instead of filling it. */
+  /** The contours for a stretch of the centre line; a lone sample is a tap. It may depend on nothing else. */
+  trace(samples: readonly Sample[], style: InkStyle): Point[][];
+  /** Stroke the contours this wide, as a share of the brush size, instead of filling them. */
   lineWidth?: number;
   alpha?: number;
   /** From -1 (black) through 0 (the ink's colour) to 1 (white). */

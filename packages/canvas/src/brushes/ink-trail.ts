@@ -9,9 +9,9 @@ const SAMPLES_PER_PIECE = 24;
 const UNSETTLED_SAMPLES = 3;
 const MOST_STEPS_PER_POINT = 16;
 
-/** A stretch of a pen-down, with path data for each of its brush's coats. */
+/** A stretch of a pen-down, with contours for each of its brush's coats. */
 export interface InkPiece {
-  paths: string[];
+  coats: Point[][][];
   bounds: Box;
 }
 
@@ -32,7 +32,7 @@ function sampleAfter(last: Sample, [x, y, pressure]: StrokePoint): Sample {
  * the same however long the line is. Settled strokes are traced by this class too, and so look the same.
  */
 export class InkTrail {
-  /** The first point. Path data is relative to it, so it is the same in whichever element the ink ends up. */
+  /** The first point. Contours are relative to it, so they are the same in whichever element the ink ends up. */
   readonly origin: Point;
   private readonly sealed: InkPiece[] = [];
   private tail: InkPiece | undefined;
@@ -115,7 +115,7 @@ export class InkTrail {
         ? [{ ...first, heading: second.heading }, ...stretch.slice(1)]
         : stretch;
     return {
-      paths: BRUSH_RECIPES[this.style.brush].coats.map((coat) => coat.trace(samples, this.style)),
+      coats: BRUSH_RECIPES[this.style.brush].coats.map((coat) => coat.trace(samples, this.style)),
       bounds: this.boundsOf(samples),
     };
   }
@@ -135,6 +135,6 @@ export function inkTrails(stroke: StrokePayload): InkTrail[] {
   });
 }
 
-/** One coat's path data over several pieces, to be filled by the non-zero rule. */
-export const coatPath = (pieces: readonly InkPiece[], coat = 0): string =>
-  pieces.map(({ paths }) => paths[coat]).join('');
+/** One coat's contours over several pieces, to be filled by the non-zero rule. */
+export const coatContours = (pieces: readonly InkPiece[], coat: number): Point[][] =>
+  pieces.flatMap(({ coats }) => coats[coat] ?? []);

@@ -1,8 +1,13 @@
 import { overlapOfBoxes, unionOfBoxes, type Box } from '../geometry/box';
-import { coatPath, type InkPiece, type InkTrail } from './ink-trail';
+import { polylinePath } from '../geometry/path-data';
+import { coatContours, type InkPiece, type InkTrail } from './ink-trail';
 import { BRUSH_RECIPES } from './recipes';
 
-const placed = ({ origin }: InkTrail, box: Box): Box => ({ ...box, x: box.x + origin.x, y: box.y + origin.y });
+const placed = ({ origin }: InkTrail, box: Box): Box => ({
+  ...box,
+  x: box.x + origin.x,
+  y: box.y + origin.y,
+});
 
 interface Shown {
   pieces: InkPiece[];
@@ -42,12 +47,20 @@ export class ShownInk {
   }
 }
 
+const pathData = new WeakMap<InkPiece, string>();
+
+function pathDataOf(piece: InkPiece): string {
+  const data = pathData.get(piece) ?? coatContours([piece], 0).map(polylinePath).join('');
+  pathData.set(piece, data);
+  return data;
+}
+
 /** The attributes of an SVG path that draws a plain brush's pen-down, once moved to the trail's origin. */
 export function plainInkAttributes(trail: InkTrail) {
   const { brush, colour, size, opacity } = trail.style;
   const { lineWidth, alpha = 1 } = BRUSH_RECIPES[brush].coats[0] ?? {};
   return {
-    d: coatPath(trail.pieces()),
+    d: trail.pieces().map(pathDataOf).join(''),
     fill: lineWidth ? 'none' : colour,
     fillOpacity: alpha * opacity,
     stroke: lineWidth ? colour : 'none',

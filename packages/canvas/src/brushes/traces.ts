@@ -1,7 +1,6 @@
 import { getStrokeOutlinePoints } from 'perfect-freehand';
 import { boxAround, type Point } from '../geometry/box';
 import { drift } from '../geometry/noise';
-import { circlePath, polygonPath, polylinePath } from '../geometry/path-data';
 import type { Coat, Sample } from './brush';
 
 interface Nib {
@@ -13,6 +12,14 @@ interface Nib {
   waver?: number;
 }
 
+const DOT_CORNERS = 48;
+
+const dot = ({ x, y }: Point, radius: number): Point[] =>
+  Array.from({ length: DOT_CORNERS }, (_, corner) => {
+    const angle = (corner / DOT_CORNERS) * 2 * Math.PI;
+    return { x: x + Math.cos(angle) * radius, y: y + Math.sin(angle) * radius };
+  });
+
 /** The outline of a round nib. */
 export function roundNib({ width, thinning, waver = 0 }: Nib): Coat['trace'] {
   return (samples, { size, seed }) => {
@@ -22,9 +29,9 @@ export function roundNib({ width, thinning, waver = 0 }: Nib): Coat['trace'] {
       (0.5 + thinning * (pressure - 0.5)) *
       (1 + waver * drift(seed + Math.round(width * 100), distance / (3 + size * 0.3)));
     const [first] = samples;
-    if (!first) return '';
+    if (!first) return [];
     const extent = boxAround(samples);
-    if (Math.max(extent.width, extent.height) < 1) return circlePath(first, radiusAt(first) * size * 1.1);
+    if (Math.max(extent.width, extent.height) < 1) return [dot(first, radiusAt(first) * size * 1.1)];
     const outline = getStrokeOutlinePoints(
       samples.map((sample) => ({
         point: [sample.x, sample.y],
@@ -36,12 +43,12 @@ export function roundNib({ width, thinning, waver = 0 }: Nib): Coat['trace'] {
       })),
       { size, thinning: 1, smoothing: 0.05, simulatePressure: false, last: true },
     );
-    return polygonPath(outline.map(([x, y]) => ({ x, y })));
+    return [outline.map(([x, y]) => ({ x, y }))];
   };
 }
 
-/** The centre line itself, for a coat with a `lineWidth`. */
-export const centreLine: Coat['trace'] = (samples) => `${polylinePath(samples)}h.01`;
+/** The centre line itself, for a coat with a `lineWidth`. Its end comes twice, so that a tap shows. */
+export const centreLine: Coat['trace'] = (samples) => [[...samples, ...samples.slice(-1)]];
 
 /** Clockwise, in shares of the brush size. */
 const CHISEL_CORNERS = [
@@ -70,16 +77,12 @@ export const chiselNib: Coat['trace'] = (samples, { size }) => {
     const offset = CHISEL_CORNERS[corner % 4] ?? { x: 0, y: 0 };
     return centres.map(({ x, y }) => ({ x: x + offset.x * size, y: y + offset.y * size }));
   };
-  return bands
-    .map(({ left, centres }) =>
-      polygonPath([
-        ...track(centres, left),
-        ...track(centres.slice(-1), left + 1),
-        ...track(centres, left + 2).reverse(),
-        ...track(centres.slice(0, 1), left + 3),
-      ]),
-    )
-    .join('');
+  return bands.map(({ left, centres }) => [
+    ...track(centres, left),
+    ...track(centres.slice(-1), left + 1),
+    ...track(centres, left + 2).reverse(),
+    ...track(centres.slice(0, 1), left + 3),
+  ]);
 };
 
 /** The same trace, moved down and right by a share of the brush size, as a shadow falls. */

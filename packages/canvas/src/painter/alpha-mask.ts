@@ -19,7 +19,7 @@ export class AlphaMask {
     const surface = makeSurface(skia, scaleSize(whole, Math.min(1, LONG_SIDE / longSideOf(image))));
     const size = { width: surface.width(), height: surface.height() };
     const canvas = surface.getCanvas();
-    image.draw(canvas, whole, { x: 0, y: 0, ...size });
+    image.draw(canvas, whole, { x: 0, y: 0, ...size }, [1, 0, 0, 1, 0, 0]);
     const pixels = canvas.readPixels(0, 0, { ...size, colorType: SK.rgba, alphaType: SK.premultiplied });
     surface.dispose();
     this.size = size;

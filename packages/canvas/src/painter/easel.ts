@@ -1,8 +1,10 @@
 import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
-import type { Box } from '../geometry/box';
+import type { Box, Point } from '../geometry/box';
+import type { Matrix } from '../geometry/matrix';
 import { inkColour } from './colour';
-import { SK, type SkiaApi } from './skia-values';
+import { disposeWherePossible, SK, type SkiaApi } from './skia-values';
+import { skiaMatrix } from './surface';
 
 const CACHED_PATH_CHARACTERS = 4_000_000;
 
@@ -17,6 +19,11 @@ export interface Finish {
   blur?: number;
 }
 
+function wellFormed(path: SkPath | null): SkPath {
+  if (!path) throw new Error('Skia could not read a path');
+  return path;
+}
+
 /** Draws path data with Skia, and owns the Skia objects that this takes. */
 export class Easel {
   private readonly paths = new LRUCache<string, SkPath>({
@@ -28,11 +35,12 @@ export class Easel {
 
   constructor(readonly skia: SkiaApi) {}
 
-  /** The caller disposes of it. */
-  parse(data: string): SkPath {
-    const path = this.skia.Path.MakeFromSVGString(data);
-    if (!path) throw new Error('Skia could not read a path');
-    return path;
+  /** The caller disposes of it. Ink has too many points to go through path data, which Skia reads slowly. */
+  pathThrough(contours: readonly Point[][]): SkPath {
+    const commands: number[][] = [];
+    for (const points of contours)
+      points.forEach(({ x, y }, at) => commands.push([at ? SK.line : SK.move, x, y]));
+    return wellFormed(this.skia.Path.MakeFromCmds(commands.length ? commands : [[SK.move, 0, 0]]));
   }
 
   /** Cached, and good until the next call. */
@@ -41,7 +49,7 @@ export class Easel {
     const key = evenOdd ? ` ${data}` : data;
     let path = this.paths.get(key);
     if (!path) {
-      path = this.parse(data);
+      path = wellFormed(this.skia.Path.MakeFromSVGString(data));
       if (evenOdd) {
         const builder = this.skia.PathBuilder.MakeFromPath(path).setFillType(SK.evenOdd);
         path.dispose();
@@ -69,12 +77,21 @@ export class Easel {
       }
       use(paint);
     } finally {
-      for (const made of [paint, dashes, softness]) made?.dispose();
+      [paint, dashes, softness].forEach(disposeWherePossible);
     }
   }
 
   draw(canvas: SkCanvas, data: string, finish: Finish): void {
     if (data) this.withPaint(finish, (paint) => canvas.drawPath(this.path(data, finish.evenOdd), paint));
+  }
+
+  /** Clips to path data that a matrix has moved, and leaves the canvas's own matrix as it is. */
+  clip(canvas: SkCanvas, data: string, matrix: Matrix): void {
+    const builder = this.skia.PathBuilder.MakeFromPath(this.path(data)).transform(skiaMatrix(matrix));
+    const moved = builder.build();
+    canvas.clipPath(moved, SK.intersect, true);
+    moved.dispose();
+    builder.dispose();
   }
 
   /** Paints several things as one, so that they do not show through each other when faded. */

@@ -3,7 +3,7 @@ import type { SkCanvas, SkImage, SkPaint, SkPath } from '@shopify/react-native-s
 import { LRUCache } from 'lru-cache';
 import type { InkStyle } from '../brushes/brush';
 import { GRAIN_TILE, grainPixels, GRAINS, type GrainName } from '../brushes/grain';
-import { coatPath, inkTrails, type InkPiece, type InkTrail } from '../brushes/ink-trail';
+import { coatContours, inkTrails, type InkPiece, type InkTrail } from '../brushes/ink-trail';
 import { BRUSH_RECIPES } from '../brushes/recipes';
 import { unionOfBoxes, type Box, type Point } from '../geometry/box';
 import { chance } from '../geometry/noise';
@@ -58,7 +58,7 @@ export class InkPainter {
       origin,
       bounds: unionOfBoxes(pieces.map(({ bounds }) => bounds)),
       coats: BRUSH_RECIPES[style.brush].coats.map((_, coat) =>
-        this.easel.parse(coatPath(pieces, coat) || 'M0 0'),
+        this.easel.pathThrough(coatContours(pieces, coat)),
       ),
     };
   }

@@ -1,12 +1,14 @@
 import type { ElementOf } from '@junk-journal/records';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { boxCentre, type Box } from '../geometry/box';
+import { placementMatrix } from '../geometry/matrix';
 import { circlePath, path, roundedBoxPath } from '../geometry/path-data';
 import { pictureFrame, shownPart, type PictureFrame } from '../geometry/picture-frame';
 import { alphaMaskOf } from './alpha-mask';
 import type { Easel } from './easel';
 import { pictureName, type PaintOptions } from './paint-options';
 import { SK } from './skia-values';
+import { withMatrix } from './surface';
 
 const PHOTO_PAPER = '#fffdf8';
 const GUIDE_COLOUR = '#8a7f6d';
@@ -46,12 +48,14 @@ function paintStandIn(
   });
 }
 
+/** The canvas is in page units. */
 export function paintPicture(
   easel: Easel,
   canvas: SkCanvas,
-  { kind, payload }: ElementOf<'sticker' | 'image'>,
+  element: ElementOf<'sticker' | 'image'>,
   options: PaintOptions,
 ): void {
+  const { kind, payload } = element;
   const isSlot = !pictureName(payload);
   if (isSlot && !options.guides) return;
   const image = isSlot ? undefined : options.picture?.(payload);
@@ -60,14 +64,16 @@ export function paintPicture(
 
   // A cut-out has clear corners, and a square shadow behind it would look wrong.
   const isPhoto = kind === 'image' && image && alphaMaskOf(easel.skia, image).hasSolidCorners();
-  if (hasPaper || isPhoto) paintShadow(easel, canvas, frame.outline);
-  if (hasPaper) easel.draw(canvas, frame.outline, { colour: PHOTO_PAPER });
-  if (!image) return paintStandIn(easel, canvas, frame, isSlot);
+  const placement = placementMatrix(element);
+  withMatrix(canvas, placement, () => {
+    if (hasPaper || isPhoto) paintShadow(easel, canvas, frame.outline);
+    if (hasPaper) easel.draw(canvas, frame.outline, { colour: PHOTO_PAPER });
+    if (!image) paintStandIn(easel, canvas, frame, isSlot);
+  });
+  if (!image) return;
 
   canvas.save();
-  if (payload.edge === 'torn' || payload.edge === 'circle') {
-    canvas.clipPath(easel.path(frame.opening), SK.intersect, true);
-  }
-  image.draw(canvas, shownPart(image, frame.window, payload.crop), frame.window);
+  if (payload.edge === 'torn' || payload.edge === 'circle') easel.clip(canvas, frame.opening, placement);
+  image.draw(canvas, shownPart(image, frame.window, payload.crop), frame.window, placement);
   canvas.restore();
 }

@@ -4,7 +4,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import type { InkPiece, InkTrail } from '../brushes/ink-trail';
 import { isTinting } from '../brushes/recipes';
 import type { Size } from '../geometry/box';
-import { PAGE_BOX, paintedBox } from '../geometry/element-box';
+import { PAGE_BOX, paintedBounds } from '../geometry/element-box';
 import { placementMatrix } from '../geometry/matrix';
 import { paperMarkings } from '../geometry/paper';
 import { boxPath } from '../geometry/path-data';
@@ -16,7 +16,7 @@ import { paintPicture } from './paint-picture';
 import { paintShape } from './paint-shape';
 import { measureText, paintText } from './paint-text';
 import { SK, type SkiaApi } from './skia-values';
-import { concatMatrix } from './surface';
+import { withMatrix } from './surface';
 import { Typesetter } from './typesetter';
 
 export interface PageContent {
@@ -55,18 +55,16 @@ export class Painter {
   paintElement(canvas: SkCanvas, element: PageElement, options: PaintOptions = {}): void {
     const { pass = 'whole', guides = false } = options;
     if (pass === 'tint' && !isTinting(element)) return;
-    canvas.save();
-    concatMatrix(canvas, placementMatrix(element));
-    if (element.kind === 'stroke') {
-      this.ink.paintStroke(canvas, element.payload, element.opacity, pass);
-    } else {
-      this.easel.faded(canvas, element.opacity, paintedBox(element), () => {
-        if (element.kind === 'text') paintText(this.easel, this.typesetter, canvas, element.payload, guides);
-        else if (element.kind === 'shape') paintShape(this.easel, this.typesetter, canvas, element);
-        else paintPicture(this.easel, canvas, element, options);
-      });
-    }
-    canvas.restore();
+    const { easel, typesetter } = this;
+    const placed = (paint: () => void) => withMatrix(canvas, placementMatrix(element), paint);
+    if (element.kind === 'stroke')
+      return placed(() => this.ink.paintStroke(canvas, element.payload, element.opacity, pass));
+    easel.faded(canvas, element.opacity, paintedBounds([element]), () => {
+      if (element.kind === 'text')
+        placed(() => paintText(easel, typesetter, canvas, element.payload, guides));
+      else if (element.kind === 'shape') placed(() => paintShape(easel, typesetter, canvas, element));
+      else paintPicture(easel, canvas, element, options);
+    });
   }
 
   /** In stacking order, whatever order they come in. */

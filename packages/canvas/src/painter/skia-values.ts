@@ -8,6 +8,7 @@ import type {
   FilterMode,
   MipmapMode,
   PaintStyle,
+  PathVerb,
   Skia,
   StrokeCap,
   StrokeJoin,
@@ -24,6 +25,8 @@ interface SkiaValues {
   stroke: PaintStyle.Stroke;
   roundCap: StrokeCap.Round;
   roundJoin: StrokeJoin.Round;
+  move: PathVerb.Move;
+  line: PathVerb.Line;
   evenOdd: FillType.EvenOdd;
   intersect: ClipOp.Intersect;
   difference: ClipOp.Difference;
@@ -51,6 +54,8 @@ export const SK: SkiaValues = {
   stroke: 1,
   roundCap: 1,
   roundJoin: 1,
+  move: 0,
+  line: 1,
   evenOdd: 1,
   intersect: 1,
   difference: 0,
@@ -70,3 +75,8 @@ export const SK: SkiaValues = {
   rtl: 0,
   ltr: 1,
 };
+
+/** For mask filters and paragraph builders, which a browser must dispose of and a phone has no method for. */
+export function disposeWherePossible(made: object | null): void {
+  (made as { dispose?: () => void } | null)?.dispose?.();
+}

@@ -32,8 +32,13 @@ export function canvasShowing(surface: SkSurface, region: Box): SkCanvas {
   return canvas;
 }
 
-export function concatMatrix(canvas: SkCanvas, [a, b, c, d, e, f]: Matrix): void {
-  canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
+export const skiaMatrix = ([a, b, c, d, e, f]: Matrix): number[] => [a, c, e, b, d, f, 0, 0, 1];
+
+export function withMatrix(canvas: SkCanvas, matrix: Matrix, paint: () => void): void {
+  canvas.save();
+  canvas.concat(skiaMatrix(matrix));
+  paint();
+  canvas.restore();
 }
 
 /** A smoothly shrunk copy of an image, which the caller disposes of. */

@@ -3,7 +3,7 @@ import type { SkParagraph, SkTypefaceFontProvider } from '@shopify/react-native-
 import { LRUCache } from 'lru-cache';
 import { inkColour } from './colour';
 import { familiesFor, isRightToLeft, type FontFamily } from './fonts';
-import { SK, type SkiaApi } from './skia-values';
+import { disposeWherePossible, SK, type SkiaApi } from './skia-values';
 
 /** The distance between lines, as a share of the font size, in every font. */
 export const TEXT_LINE_HEIGHT = 1.3;
@@ -56,8 +56,7 @@ export class Typesetter {
     builder.pushStyle({ ...spacing, color: inkColour(colour, alpha), fontFamilies: familiesFor(font, text) });
     builder.addText(text.replace(/\r\n?/g, '\n') || ' ');
     const paragraph = builder.build();
-    // Only the browser's builder needs disposing of, and only it can be.
-    (builder as Partial<Pick<SkParagraph, 'dispose'>>).dispose?.();
+    disposeWherePossible(builder);
     return paragraph;
   }
 }
