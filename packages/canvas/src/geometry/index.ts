@@ -7,3 +7,4 @@ export * from './picture-frame';
 export * from './shapes';
 export * from './picture-fit';
 export { chance } from './noise';
+export * from './scatter';

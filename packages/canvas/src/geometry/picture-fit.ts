@@ -1,4 +1,5 @@
 import type { PictureEdge, PicturePayload } from '@junk-journal/records';
+import { clamp } from '../editing/frame';
 import { boxCentre, scaleSize, type Box, type Point, type Size } from './box';
 import { pictureFrame, shownPart } from './picture-frame';
 
@@ -26,7 +27,6 @@ export function withEdge(
   return { ...picture, ...sizeAround(window, edge), edge };
 }
 
-const clamp = (value: number, low: number, high: number) => Math.min(Math.max(value, low), high);
 const areaOf = ({ width, height }: Size) => width * height;
 
 /** The pixels of its image that a picture shows now. */

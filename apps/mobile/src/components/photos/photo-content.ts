@@ -1,11 +1,9 @@
-import { scaleSize } from '@junk-journal/canvas';
+import { scaleSize, scatter } from '@junk-journal/canvas';
 import type { ElementContent } from '@junk-journal/records';
 import type { KeptPhoto } from './pick-photos';
 
-const LONG_SIDE = 640;
-
 /** A photo as an element's content, at a size that leaves room for others. */
-export function photoContent({ imageKey, ...size }: KeptPhoto, longSide = LONG_SIDE) {
+export function photoContent({ imageKey, ...size }: KeptPhoto, longSide = scatter(0, 1).side) {
   const box = scaleSize(size, longSide / Math.max(size.width, size.height));
   return { kind: 'image', payload: { imageKey, ...box } } satisfies ElementContent;
 }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { View, StyleSheet } from 'react-native';
 import { ToolButton, type ToolButtonProps } from './ToolButton';
 
 export interface SampleOption<Value> {
@@ -17,7 +17,7 @@ interface SampleChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** One of several, each shown as itself, in a row that scrolls if it must. */
+/** One of several, each shown as itself. */
 export function SampleChoice<Value extends string>({
   label,
   options,
@@ -25,15 +25,7 @@ export function SampleChoice<Value extends string>({
   onChange,
 }: SampleChoiceProps<Value>) {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
+    <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map(({ value: option, sample, ...button }) => (
         <ToolButton
           key={option}
@@ -45,8 +37,8 @@ export function SampleChoice<Value extends string>({
           {...button}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ scroller: { flexGrow: 0 }, row: { flexGrow: 1 } });
+const styles = StyleSheet.create({ row: { flexGrow: 1, flexDirection: 'row' } });

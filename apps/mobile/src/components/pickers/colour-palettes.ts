@@ -1,7 +1,7 @@
 /** Colours for pages and covers, each under the name that a screen reader says. */
 export const COLOUR_PALETTES = {
   Inks: {
-    'Black ink': '#26221f',
+    'Black ink': '#2f2a26',
     Sepia: '#6b4a32',
     Navy: '#27406b',
     Teal: '#1f7a78',

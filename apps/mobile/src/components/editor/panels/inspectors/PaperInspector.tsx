@@ -1,0 +1,39 @@
+import type { Background } from '@junk-journal/records';
+import { changing } from '@junk-journal/rules';
+import { dequal } from 'dequal/lite';
+import { PAPER_FIELD_LABELS, PaperField } from '@/components/pickers/PaperField';
+import { PaperTypes } from '@/components/pickers/PaperTypes';
+import { perform, preview, useEditorPage } from '@/stores/editor';
+import { Inspector, type Property } from './Inspector';
+import { colourDot } from './properties';
+
+export function PaperInspector() {
+  const page = useEditorPage();
+  if (!page) return null;
+  const paper = page.background;
+  const editsFor = (background: Background) =>
+    dequal(background, paper) ? [] : [changing('page', page, { background })];
+  const choice = {
+    value: paper,
+    onChange: (next: Background) => void perform(editsFor(next)),
+    onPreview: (next: Background) => preview(editsFor(next)),
+  };
+  const property = (field: keyof typeof PAPER_FIELD_LABELS, icon: Property['icon']): Property => ({
+    label: PAPER_FIELD_LABELS[field],
+    icon,
+    control: <PaperField field={field} {...choice} />,
+  });
+  const hasLines = paper.type !== 'solid';
+  return (
+    <Inspector
+      label="Paper"
+      opened={PAPER_FIELD_LABELS.colour}
+      properties={[
+        property('colour', colourDot(paper.colour)),
+        hasLines && property('spacing', 'apps-outline'),
+        hasLines && property('lineColour', colourDot(paper.lineColour)),
+      ]}
+      base={<PaperTypes {...choice} />}
+    />
+  );
+}

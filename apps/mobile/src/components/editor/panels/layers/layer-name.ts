@@ -1,0 +1,24 @@
+import { PAGE_SIZE, type PageElement } from '@junk-journal/records';
+import { shapeName } from '@/components/assets/shape-presets';
+import { BRUSH_LABELS } from '../inspectors/brushes';
+
+export function layerName(element: PageElement): string {
+  switch (element.kind) {
+    case 'text':
+      return element.payload.text.trim() || (element.payload.prompt ?? 'Text');
+    case 'shape':
+      return shapeName(element.payload.shapeType);
+    case 'stroke':
+      return `${BRUSH_LABELS[element.payload.brush]} drawing`;
+    case 'sticker':
+      return 'Sticker';
+    case 'image':
+      return element.payload.imageKey ? 'Photo' : element.payload.assetId ? 'Picture' : 'Empty photo slot';
+  }
+}
+
+/** Where an element lies, for someone who cannot see the page. */
+export function placeInWords({ x, y, scale, rotation }: PageElement): string {
+  const percent = (share: number) => `${Math.round(share * 100)}%`;
+  return `${percent(x / PAGE_SIZE.width)} across, ${percent(y / PAGE_SIZE.height)} down, size ${percent(scale)}, turned ${Math.round(rotation)}°`;
+}
