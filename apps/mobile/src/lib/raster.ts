@@ -18,7 +18,11 @@ export type Encoding = 'png' | 'jpeg';
 /** Keeps what a surface holds, after the surface has gone. */
 export const rasterOf = (surface: SkSurface): Promise<Raster> => Promise.resolve(surface.makeImageSnapshot());
 
-export const disposeOfRaster = (raster: Raster): void => raster.dispose();
+/** Skia's view draws after React has committed, and may still need a raster that has just been replaced. */
+const LAST_FRAME_MS = 500;
+
+export const disposeOfRaster = (raster: Raster): void =>
+  void setTimeout(() => raster.dispose(), LAST_FRAME_MS);
 
 export function encodeSurface(surface: SkSurface, encoding: Encoding): Promise<Uint8Array> {
   const image = surface.makeImageSnapshot();

@@ -10,7 +10,7 @@ import {
 import type { Page } from '@junk-journal/records';
 import { paintRequest } from '@/lib/flatten';
 import { loadFont, loadPainter } from '@/lib/painter';
-import { keepPicture } from '@/lib/pictures-shelf';
+import { keepPicture, starterModuleOf } from '@/lib/pictures-shelf';
 import { encodeSurface } from '@/lib/raster';
 import { deviceStore } from '@/stores/account';
 
@@ -34,12 +34,19 @@ export async function exportPages(
     pages.map(async ({ id, background }) => ({ background, elements: await deviceStore().readElements(id) })),
   );
   const elements = contents.flatMap((content) => content.elements);
-  const [{ skia }, fonts] = await Promise.all([
+  const [{ skia }, fonts, pictures] = await Promise.all([
     loadPainter(),
     Promise.all(fontsNeeded(elements).map(loadFont)),
-    Promise.all(elements.flatMap((element) => pictureOf(element) ?? []).map(keepPicture)),
+    Promise.all(
+      elements
+        .flatMap((element) => pictureOf(element) ?? [])
+        .filter((picture) => starterModuleOf(picture) === undefined)
+        .map(keepPicture),
+    ),
   ]);
   if (fonts.includes(false)) throw new Error('A font has not arrived yet. Go online and try again');
+  if (pictures.includes(false))
+    throw new Error('A picture has not reached this device yet. Go online and try again');
 
   return withSurface(skia, exportSize(pages.length, scale), async (surface) => {
     const canvas = surface.getCanvas();
@@ -48,8 +55,7 @@ export async function exportPages(
       canvas.save();
       canvas.clipRect(PAGE_BOX, SK.intersect, false);
       const missing = await paintRequest(canvas, { ...content, pixelScale: scale, urgent: true, signal });
-      if (missing.length > 0)
-        throw new Error('A picture has not reached this device yet. Go online and try again');
+      if (missing.length > 0) throw new Error('A picture on the page could not be read');
       canvas.restore();
       canvas.translate(PAGE_BOX.width, 0);
     }

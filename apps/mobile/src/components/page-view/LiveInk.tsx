@@ -1,8 +1,10 @@
-import { Canvas, createPicture, Group, Picture } from '@shopify/react-native-skia';
+import { scaleSize } from '@junk-journal/canvas';
+import { createPicture, Group, Picture } from '@shopify/react-native-skia';
 import { useImperativeHandle, useState } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { liveInkStyle, type LiveInkProps } from './live-ink-props';
+import { SharpCanvas } from './SharpCanvas';
 import { usePainter } from './use-painter';
 
 /** Pen-downs that are still being drawn, or not yet flattened. A phone's GPU paints them whole each frame. */
@@ -21,23 +23,13 @@ export function LiveInk({ ref, brush, region, viewScale, pixelScale }: LiveInkPr
     },
   }));
 
-  // Laid out at the size of its pixels and scaled to fit, so that it is sharp on a zoomed page.
-  const sharpScale = pixelScale / PixelRatio.get();
-  const place = {
-    ...liveInkStyle(brush, region, viewScale),
-    width: region.width * sharpScale,
-    height: region.height * sharpScale,
-    transform: [{ scale: viewScale / sharpScale }],
-  };
   return (
-    <View style={[place, styles.fromCorner]}>
-      <Canvas style={StyleSheet.absoluteFill}>
-        <Group transform={[{ scale: sharpScale }, { translateX: -region.x }, { translateY: -region.y }]}>
+    <View style={liveInkStyle(brush, region, viewScale)}>
+      <SharpCanvas shown={scaleSize(region, viewScale)} pixels={scaleSize(region, pixelScale)}>
+        <Group transform={[{ scale: pixelScale }, { translateX: -region.x }, { translateY: -region.y }]}>
           <Picture picture={picture} />
         </Group>
-      </Canvas>
+      </SharpCanvas>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ fromCorner: { transformOrigin: 'top left' } });

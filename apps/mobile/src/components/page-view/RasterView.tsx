@@ -1,15 +1,18 @@
 import type { Size } from '@junk-journal/canvas';
-import { Canvas, Image } from '@shopify/react-native-skia';
+import { Image } from '@shopify/react-native-skia';
+import { useMemo } from 'react';
 import type { Raster } from '@/lib/raster';
+import { SharpCanvas } from './SharpCanvas';
 
-export interface RasterViewProps extends Size {
+interface RasterViewProps extends Size {
   raster: Raster;
 }
 
-export function RasterView({ raster, width, height }: RasterViewProps) {
+export function RasterView({ raster, ...shown }: RasterViewProps) {
+  const pixels = useMemo(() => ({ width: raster.width(), height: raster.height() }), [raster]);
   return (
-    <Canvas style={{ width, height }}>
-      <Image image={raster} x={0} y={0} width={width} height={height} fit="fill" />
-    </Canvas>
+    <SharpCanvas shown={shown} pixels={pixels}>
+      <Image image={raster} x={0} y={0} {...pixels} />
+    </SharpCanvas>
   );
 }
