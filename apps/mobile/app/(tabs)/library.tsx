@@ -1,5 +1,5 @@
-import { TabScreen } from '@/components/shell/TabScreen';
+import { JournalLibrary } from '@/components/journals/JournalLibrary';
 
 export default function LibraryTab() {
-  return <TabScreen title="Library">{null}</TabScreen>;
+  return <JournalLibrary />;
 }

@@ -1,5 +1,6 @@
+import { liveRecords } from '@junk-journal/device-store';
 import type { Journal, Page } from '@junk-journal/records';
-import { livePagesOf } from '@junk-journal/rules';
+import { livePagesOf, type DateStyle } from '@junk-journal/rules';
 import { useEffect, useMemo } from 'react';
 import { formatDate } from '@/lib/locale';
 import { useJournals } from './account';
@@ -11,14 +12,26 @@ export function useJournal(journalId: string | undefined): Journal | undefined {
   return journal?.deletedAt ? undefined : journal;
 }
 
+/** Daily first, then the others, oldest first. */
+export function useShelvedJournals(): Journal[] {
+  const table = useJournals(({ tables }) => tables.journal);
+  return useMemo(
+    () =>
+      liveRecords(table).sort(
+        (a, b) => Number(b.isDaily) - Number(a.isDaily) || a.createdAt.localeCompare(b.createdAt),
+      ),
+    [table],
+  );
+}
+
 export function usePagesOf(journal: Journal | undefined): Page[] {
   const table = useJournals(({ tables }) => tables.page);
   return useMemo(() => (journal ? livePagesOf(journal, table) : []), [journal, table]);
 }
 
 /** A daily page goes by its date and any other by its number. `index` counts from 0. */
-export const pageLabel = (page: Pick<Page, 'date'>, index: number): string =>
-  page.date ? formatDate(page.date) : `Page ${index + 1}`;
+export const pageLabel = (page: Pick<Page, 'date'>, index: number, style: DateStyle = 'date'): string =>
+  page.date ? formatDate(page.date, style) : `Page ${index + 1}`;
 
 export interface PageNeighbours {
   journal: Journal | undefined;

@@ -1,15 +1,19 @@
+import { dequal } from 'dequal/lite';
 import { create } from 'zustand';
 import { readNote, useNote, writeNote } from './account';
 
 export type JournalMode = 'spreads' | 'flip' | 'grid';
 
-/** Stands for the empty place after the last page. */
+// Places in a book that are not pages: the closed cover, and the room for a page after the last.
+export const FRONT_COVER = 'cover';
 export const END_OF_BOOK = 'end';
 
 /** Where a journal was left. It names a page, not a number, so that a sync does not turn the book. */
 export interface JournalPlace {
   mode?: JournalMode;
   pageId?: string;
+  /** Spreads are shown so large that one page fills the screen. */
+  closeUp?: boolean;
 }
 
 const noteKey = (journalId: string) => `journal-place/${journalId}`;
@@ -20,7 +24,7 @@ export const useJournalPlace = (journalId: string): JournalPlace =>
 export function rememberPlace(journalId: string, change: JournalPlace): void {
   const known = readNote<JournalPlace>(noteKey(journalId));
   const place = { ...known, ...change };
-  if (place.mode !== known?.mode || place.pageId !== known?.pageId) writeNote(noteKey(journalId), place);
+  if (!dequal(place, known)) writeNote(noteKey(journalId), place);
 }
 
 interface Spotlight {

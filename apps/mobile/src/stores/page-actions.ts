@@ -116,3 +116,9 @@ export function restorePage(page: Page): void {
   const restored = commitWithinLimits([adding('page', page)], `Page restored to ${journal.title}`);
   if (restored) spotlightPages(journal.id, [page.id], false);
 }
+
+/** Moves pages without a drag, and follows them there. */
+export function moveAndFollow(journalId: string, pageIds: readonly string[], index: number): void {
+  movePagesTo(journalId, pageIds, index);
+  spotlightPages(journalId, pageIds, false);
+}

@@ -1,3 +1,4 @@
 export * from './palettes';
 export * from './tokens';
 export * from './use-palette';
+export * from './bookbinding';

@@ -16,6 +16,8 @@ export const typeScale = {
 export const shadow = {
   card: '0 1px 2px #0f172a0f',
   page: '0 1px 2px #0f172a24, 0 6px 16px #0f172a1a',
+  /** Under each of many small pages, where a wide blur would be slow to scroll. */
+  paper: '0 0 0 0.5px #0f172a26, 0 1px 2px #0f172a29',
   lifted: '0 12px 28px #0f172a47',
 } as const;
 

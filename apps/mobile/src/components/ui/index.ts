@@ -21,5 +21,6 @@ export * from './Segments';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './Slider';
+export * from './Stepper';
 export * from './Text';
 export * from './Touchable';
