@@ -23,6 +23,7 @@ jest.mock('expo-asset', () => ({}));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('@/components/ui/Icon', () => ({ Icon: 'Icon' }));
 jest.mock('@/components/ui/notify');
 jest.mock('@/lib/crash-reports', () => ({ reportError: jest.fn() }));
 jest.mock('@/lib/share-picture', () => ({ sharePicture: jest.fn() }));
