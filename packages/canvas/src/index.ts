@@ -3,3 +3,4 @@ export * from './cut-out';
 export * from './editing';
 export * from './geometry';
 export * from './painter';
+export * from './tools';

@@ -1,5 +1,5 @@
 import { boxCentre, PAGE_BOX, withEdits, type InkStyle, type Point } from '@junk-journal/canvas';
-import type { ElementOf, Page, PageElement } from '@junk-journal/records';
+import type { Background, ElementOf, Page, PageElement } from '@junk-journal/records';
 import type { Edit } from '@junk-journal/rules';
 import { useMemo } from 'react';
 import { create } from 'zustand';
@@ -92,4 +92,10 @@ export function useEditorPage(): Page | undefined {
 export function shownElements(): readonly PageElement[] {
   const { previewed } = useEditor.getState();
   return previewed ? withEdits(pageElements(), previewed) : pageElements();
+}
+
+/** A page's paper, with the preview laid over it. */
+export function paperOf(page: Page, previewed: EditorState['previewed']): Background {
+  const edit = previewed?.find((other) => other.entity === 'page');
+  return edit?.entity === 'page' && edit.after ? edit.after.background : page.background;
 }

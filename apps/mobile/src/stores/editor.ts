@@ -4,6 +4,7 @@ export * from './editor-selection';
 export {
   elementById,
   pageElements,
+  paperOf,
   selectedElements,
   shownElements,
   useEditor,

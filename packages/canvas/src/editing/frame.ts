@@ -65,3 +65,12 @@ export const placementOf = ({ x, y, scale, rotation, flipped }: Placement): Plac
   rotation,
   flipped,
 });
+
+export function distanceToSegment(point: Point, from: Point, to: Point): number {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const share = clamp(((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1), 0, 1);
+  return Math.hypot(point.x - from.x - share * dx, point.y - from.y - share * dy);
+}
+
+export const distanceToLine = (point: Point, line: readonly Point[]): number =>
+  line.reduce((least, to, at) => Math.min(least, distanceToSegment(point, line[at - 1] ?? to, to)), Infinity);

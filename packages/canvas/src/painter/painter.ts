@@ -1,13 +1,14 @@
-import type { Background, PageElement, TextPayload } from '@junk-journal/records';
+import type { Background, PageElement, ShapePayload, TextPayload } from '@junk-journal/records';
 import { byStacking } from '@junk-journal/rules';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { InkPiece, InkTrail } from '../brushes/ink-trail';
 import { isTinting } from '../brushes/recipes';
-import type { Size } from '../geometry/box';
+import type { Point, Size } from '../geometry/box';
 import { PAGE_BOX, paintedBounds } from '../geometry/element-box';
 import { placementMatrix } from '../geometry/matrix';
 import { paperMarkings } from '../geometry/paper';
 import { boxPath } from '../geometry/path-data';
+import { shapePath } from '../geometry/shapes';
 import { Easel } from './easel';
 import type { FontFamily } from './fonts';
 import { InkPainter } from './ink-painter';
@@ -43,6 +44,11 @@ export class Painter {
   /** The box that a text needs. Its width is kept unless it hugs its words. */
   measureText(payload: Omit<TextPayload, 'height'>): Size {
     return measureText(this.typesetter, payload);
+  }
+
+  /** Whether a point in a shape's own coordinates is within its outline. */
+  shapeContains(shape: ShapePayload, { x, y }: Point): boolean {
+    return this.easel.path(shapePath(shape), true).contains(x, y);
   }
 
   paintPaper(canvas: SkCanvas, background: Background): void {

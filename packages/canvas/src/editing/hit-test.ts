@@ -1,0 +1,113 @@
+import type { ElementOf, PageElement, PicturePayload, ShapePayload } from '@junk-journal/records';
+import { penDowns } from '../brushes/ink-trail';
+import { boxContains, boxCorners, growBox, overlapOfBoxes, type Box, type Point } from '../geometry/box';
+import { localBox, PAGE_BOX, pageBounds } from '../geometry/element-box';
+import { gridCellAt } from '../geometry/grid';
+import { pageToLocal } from '../geometry/matrix';
+import { pictureName } from '../painter/paint-options';
+import { distanceToLine, turned } from './frame';
+
+/** What only the painter knows. Points are in the element's own coordinates. */
+export interface Solidity {
+  pictureAlphaAt(picture: PicturePayload, point: Point): number;
+  shapeContains(shape: ShapePayload, point: Point): boolean;
+}
+
+export type Filling =
+  | { kind: 'photo'; element: ElementOf<'image' | 'sticker'> }
+  | { kind: 'words'; element: ElementOf<'text'> }
+  | { kind: 'tick'; element: ElementOf<'shape'>; cell: string };
+
+const FAINTEST_SOLID = 0.1;
+
+const ringAround = ({ x, y }: Point, radius: number): Point[] =>
+  Array.from({ length: 8 }, (_, step) => turned({ x: radius, y: 0 }, step * 45)).map((arm) => ({
+    x: x + arm.x,
+    y: y + arm.y,
+  }));
+
+function shapeCovers(shape: ShapePayload, point: Point, reach: number, solidity: Solidity): boolean {
+  if (shape.shapeType === 'grid') return true;
+  const band = reach + shape.borderWidth / 2;
+  if (shape.shapeType === 'line') return Math.abs(point.y) <= band;
+  const inside = [point, ...ringAround(point, band)].map((near) => solidity.shapeContains(shape, near));
+  return inside.includes(true) && (shape.fill !== null || inside.includes(false));
+}
+
+/** Whether an element shows at a page point, or within `pageReach` of it. */
+function covers(element: PageElement, pagePoint: Point, pageReach: number, solidity: Solidity): boolean {
+  const point = pageToLocal(element, pagePoint);
+  const reach = pageReach / element.scale;
+  const border = element.kind === 'shape' ? element.payload.borderWidth / 2 : 0;
+  if (!boxContains(growBox(localBox(element), reach + border), point)) return false;
+  switch (element.kind) {
+    case 'text':
+      return true;
+    case 'shape':
+      return shapeCovers(element.payload, point, reach, solidity);
+    case 'stroke':
+      return penDowns(element.payload).some(
+        (run) =>
+          distanceToLine(
+            point,
+            run.map(([x, y]) => ({ x, y })),
+          ) <=
+          reach + element.payload.size / 2,
+      );
+    default:
+      return [point, ...ringAround(point, reach)].some(
+        (near) => solidity.pictureAlphaAt(element.payload, near) > FAINTEST_SOLID,
+      );
+  }
+}
+
+/**
+ * The topmost element that shows under a finger of radius `reach`; clear pixels let it through. With nothing
+ * under it, the finger takes what is close by, and failing that an outline that it is inside of.
+ */
+export function elementAt(
+  elements: readonly PageElement[],
+  point: Point,
+  reach: number,
+  solidity: Solidity,
+): PageElement | undefined {
+  if (!boxContains(growBox(PAGE_BOX, reach), point)) return undefined;
+  const topFirst = [...elements].reverse();
+  const isThin = ({ kind }: PageElement) => kind === 'stroke' || kind === 'shape';
+  return (
+    topFirst.find((element) => covers(element, point, isThin(element) ? reach / 2 : 0, solidity)) ??
+    topFirst.find((element) => covers(element, point, reach, solidity)) ??
+    topFirst.find(
+      (element) =>
+        element.kind === 'shape' && solidity.shapeContains(element.payload, pageToLocal(element, point)),
+    )
+  );
+}
+
+/** What a tap at a page point fills in: a photo slot, a prompt or a grid's cell. */
+export function fillingAt(element: PageElement, point: Point): Filling | undefined {
+  switch (element.kind) {
+    case 'stroke':
+      return undefined;
+    case 'text':
+      return element.payload.prompt ? { kind: 'words', element } : undefined;
+    case 'shape': {
+      const { grid, shapeType } = element.payload;
+      if (shapeType !== 'grid' || !grid?.mark) return undefined;
+      const isCheckbox = grid.rows * grid.columns === 1;
+      const cell = isCheckbox ? 0 : gridCellAt(element.payload, grid, pageToLocal(element, point));
+      return cell === null ? undefined : { kind: 'tick', element, cell: String(cell) };
+    }
+    default:
+      return pictureName(element.payload) ? undefined : { kind: 'photo', element };
+  }
+}
+
+/** The unlocked elements that a box touches, but for those so large that the box lies wholly on them. */
+export function elementsWithin(elements: readonly PageElement[], box: Box): PageElement[] {
+  return elements.filter((element) => {
+    const bounds = pageBounds(element);
+    const liesOnIt = boxCorners(box).every((corner) => boxContains(bounds, corner));
+    return !element.locked && !liesOnIt && overlapOfBoxes(bounds, box);
+  });
+}
