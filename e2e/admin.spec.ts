@@ -33,7 +33,7 @@ test('a curator uploads, tags, publishes and retires an asset', async ({ page, a
   expect(await listed()).toEqual([]);
 
   const card = page.getByRole('form', { name: 'zanzibar strip' });
-  await card.getByLabel('Tags').fill('Spice, island ');
+  await card.getByLabel('Tags, with commas').fill('Spice, island ');
   await card.getByLabel('Premium').check();
   await button(card, 'Publish').click();
   await expect.poll(listed).toMatchObject([{ tags: ['spice', 'island'], isPremium: true, width: 60 }]);

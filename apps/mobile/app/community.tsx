@@ -23,7 +23,7 @@ export default function CommunityScreen() {
     <Screen
       title="Community"
       back
-      actions={<Button label="Request" icon="add" variant="tinted" compact onPress={write} />}
+      actions={<Button label="Request" icon="add" variant="plain" compact onPress={write} />}
     >
       <View style={styles.column}>
         <Chips label="Sort" options={SORTS} value={sort} onChange={setSort} />

@@ -21,7 +21,8 @@ export function PaywallPitch({ reason }: PaywallPitchProps) {
         Room for everything
       </Text>
       <Text colour="secondaryText">
-        {reason && REASONS[reason]} Whatever you make stays yours to edit, with Premium or without.
+        {reason && reason in REASONS && `${REASONS[reason]} `}Whatever you make stays yours to edit, with
+        Premium or without.
       </Text>
     </>
   );

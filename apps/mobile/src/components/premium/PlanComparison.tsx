@@ -9,7 +9,7 @@ const ROWS = [
   ['Brushes', 'Pen, pencil, marker', 'Also chalk, highlighter, oil'],
   ['Stickers', 'The free ones', 'All'],
   ['Templates', 'The free ones', 'All'],
-  ['Future features', 'Some', 'All'],
+  ['Future Premium features', 'No', 'Included'],
 ] as const;
 
 export function PlanComparison() {

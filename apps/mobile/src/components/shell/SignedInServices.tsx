@@ -11,7 +11,6 @@ export function SignedInServices() {
   useReminders();
   usePagePainting();
   useKeptLibraryFiles();
-  return <SyncService />;
   useReceiptRetries();
-  return null;
+  return <SyncService />;
 }
