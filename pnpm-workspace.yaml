@@ -13,3 +13,11 @@ onlyBuiltDependencies:
 patchedDependencies:
   # In a browser, one file of an unknown type made the picker drop every file chosen with it.
   expo-image-picker: configs/patches/expo-image-picker.patch
+
+# The catalogue reads only path data from doodle-icons, so its React 17 peers stay out.
+overrides:
+  doodle-icons>@types/react: '-'
+  doodle-icons>@types/react-dom: '-'
+  doodle-icons>react: '-'
+  doodle-icons>react-dom: '-'
+  doodle-icons>typescript: '-'

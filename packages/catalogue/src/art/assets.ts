@@ -2,7 +2,7 @@ import type { Asset } from '@junk-journal/records';
 import { assetIdOf } from '@junk-journal/rules';
 import { CATEGORIES } from '../categories';
 import type { Piece } from './piece';
-import { PIECES } from './pieces';
+import { FAMILIES } from './pieces';
 import { STARTER_SLUGS } from './starter-slugs';
 
 const PUBLISHED_AT = '2027-01-06T00:00:00.000Z';
@@ -10,7 +10,10 @@ const PUBLISHED_AT = '2027-01-06T00:00:00.000Z';
 /** Clear room around a sticker for its shadow. */
 export const STICKER_MARGIN = 14;
 
-function assetOf({ slug, name, category, tags, size, milestone }: Piece, type: Asset['type']): Asset {
+function assetOf(
+  { slug, name, category, tags, size, milestone, premium }: Piece,
+  type: Asset['type'],
+): Asset {
   const id = assetIdOf(slug);
   const margins = type === 'sticker' ? 2 * STICKER_MARGIN : 0;
   return {
@@ -23,14 +26,15 @@ function assetOf({ slug, name, category, tags, size, milestone }: Piece, type: A
     width: size[0] + margins,
     height: size[1] + margins,
     // The id decides, so that adding an asset never changes the price of another.
-    isPremium: !STARTER_SLUGS.has(slug) && parseInt(id.slice(0, 4), 16) % 100 < 36,
+    isPremium: !STARTER_SLUGS.has(slug) && (premium ?? parseInt(id.slice(0, 4), 16) % 100 < 36),
     milestone: milestone ?? null,
     createdAt: PUBLISHED_AT,
   };
 }
 
+const pieces = Object.values(FAMILIES).flat();
 const entries = CATEGORIES.flatMap(({ id, type }) =>
-  PIECES.filter(({ category }) => category === id).map((piece) => ({ piece, asset: assetOf(piece, type) })),
+  pieces.filter(({ category }) => category === id).map((piece) => ({ piece, asset: assetOf(piece, type) })),
 );
 
 export const ENTRIES_BY_ID = new Map(entries.map((entry) => [entry.asset.id, entry]));

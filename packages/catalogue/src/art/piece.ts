@@ -1,5 +1,6 @@
 import type { CategoryId } from '../categories';
 import type { Random } from './kit/random';
+import { placed } from './kit/svg';
 
 export type Size = readonly [width: number, height: number];
 
@@ -17,7 +18,22 @@ export interface Design {
   /** Stands in for the title in the slug. */
   key?: string;
   milestone?: number;
+  /** Set on members of a set, such as an alphabet, which is no use with gaps. Otherwise the id decides. */
+  premium?: boolean;
 }
+
+/** A design that is drawn about the middle of its box. */
+export const centred = (
+  title: string,
+  tags: string,
+  size: Size,
+  draw: (random: Random) => string,
+): Design => ({
+  title,
+  tags,
+  size,
+  draw: (w, h, random) => placed(w / 2, h / 2, draw(random)),
+});
 
 interface Family {
   category: CategoryId;
@@ -29,7 +45,7 @@ interface Family {
 }
 
 export interface Piece
-  extends Pick<Design, 'size' | 'draw' | 'milestone'>, Pick<Family, 'category' | 'flat'> {
+  extends Pick<Design, 'size' | 'draw' | 'milestone' | 'premium'>, Pick<Family, 'category' | 'flat'> {
   slug: string;
   name: string;
   tags: string[];

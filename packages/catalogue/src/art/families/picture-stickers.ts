@@ -3,6 +3,7 @@ import { family } from '../piece';
 import { bordered, muted, paper } from '../kit/finishes';
 import { picture } from '../kit/icons';
 import { packageJson } from '../kit/sources';
+import { room } from '../kit/svg';
 
 interface Emoji {
   hexcode: string;
@@ -50,7 +51,7 @@ export const pictureStickers = SHELVES.flatMap(([shelved, category, tags]) =>
         tags: emoji.tags?.filter((word) => /^[\p{L} ]{3,}$/u.test(word)).join(' '),
         size: [500, 500],
         draw: (w, h, random) =>
-          paper(0.22, random, bordered(muted(0.66, picture(icon, w / 2, h / 2, w - 36)))),
+          paper(0.3, random, room(0, 0, w, h), bordered(muted(0.6, picture(icon, w / 2, h / 2, w - 36)))),
       };
     }),
   ),

@@ -1,5 +1,5 @@
 import { family, type Design } from '../piece';
-import { paper, streaked } from '../kit/finishes';
+import { muted, paper, streaked } from '../kit/finishes';
 import { engraving, picture } from '../kit/icons';
 import { centredText, text, type Face } from '../kit/lettering';
 import { cornersOf, torn } from '../kit/outlines';
@@ -54,7 +54,7 @@ const PICTURED: [title: string, ground: Colour, names: string][] = [
 ];
 
 const ENGRAVED: [title: string, ground: Colour, names: string][] = [
-  ['Old keys', 'tea', 'key pocket-watch'],
+  ['Old keys', 'tea', 'three-keys pocket-watch'],
   ['Fern', 'forest', 'fern oak-leaf'],
   ['Voyage', 'sky', 'sailboat compass anchor'],
   ['Teatime', 'rose', 'teapot coffee-cup'],
@@ -80,7 +80,13 @@ export const tapes = family({ category: 'tape', noun: 'tape', tags: 'washi maski
     tape(`${print} ${ink}`, ground, COLOURS[ink], PRINTS[print], 'pattern'),
   ),
   ...PICTURED.map(([title, ground, names]) =>
-    tape(title, ground, COLOURS.ink, parade(picture, names), names.replaceAll('-', ' ')),
+    tape(
+      title,
+      ground,
+      COLOURS.ink,
+      (...area) => muted(0.75, parade(picture, names)(...area)),
+      names.replaceAll('-', ' '),
+    ),
   ),
   ...ENGRAVED.map(([title, ground, names]) =>
     tape(title, ground, inkOn(COLOURS[ground]), parade(engraving, names), 'vintage'),

@@ -44,11 +44,11 @@ const BROWN = [0.45, 0.28, 0.11];
 /** Grain, stains and browned edges. `age` runs from 0, new, to 1, a century in an attic. */
 export const paper = (age: number, random: Random, ...content: string[]): string =>
   filtered(
-    noise(0.009, 4, random) +
-      veil(BROWN, 0.08 + age * 0.75, 0.42) +
+    noise(0.006, 5, random) +
+      veil(BROWN, 0.06 + age * 0.7, 0.42) +
       atop('SourceGraphic', 'stained') +
-      noise(0.55, 1, random) +
-      veil([0.25, 0.18, 0.1], 0.2 + age * 0.1, 0.42) +
+      noise(0.42, 1, random) +
+      veil([0.25, 0.18, 0.1], 0.26 + age * 0.2, 0.44) +
       atop('stained', 'grained') +
       blur('SourceAlpha', 5 + age * 16, 'inside') +
       flood('#70431a', age * 0.85) +

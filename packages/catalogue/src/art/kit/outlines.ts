@@ -74,12 +74,17 @@ export const torn = (corners: readonly Point[], depths: readonly number[], rando
       const length = Math.hypot(toX - x, toY - y);
       const [dx, dy] = [(toX - x) / length, (toY - y) / length];
       let [inward, drift] = [0.4, 0];
-      return range(length / 5).map((at): Point => {
-        drift = drift * 0.75 + random.spread(0.07) + (0.5 - inward) * 0.04;
+      // The sides stop short of a corner that their neighbours have torn away.
+      const [start, end] = [
+        cycle(depths, side + corners.length - 1) / 2,
+        length - cycle(depths, side + 1) / 2,
+      ];
+      return range((end - start) / 5 + 1).map((at): Point => {
+        drift = drift * 0.7 + random.spread(0.06) + (0.5 - inward) * 0.025;
         inward = Math.min(1, Math.max(0, inward + drift));
-        const eased = Math.min(1, at / 6, (length / 5 - at) / 6);
-        const offset = depth && (inward * depth + random.spread(1.3)) * eased;
-        return [x + dx * at * 5 - dy * offset, y + dy * at * 5 + dx * offset];
+        const travelled = Math.min(end, start + at * 5);
+        const offset = depth && inward * depth + random.spread(1.6);
+        return [x + dx * travelled - dy * offset, y + dy * travelled + dx * offset];
       });
     }),
   );

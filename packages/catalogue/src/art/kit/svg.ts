@@ -47,6 +47,10 @@ export const ellipse = (cx: number, cy: number, rx: number, ry: number, paint: P
 export const line = (x1: number, y1: number, x2: number, y2: number, paint: Attributes): string =>
   path(`M${x1} ${y1}L${x2} ${y2}`, paint);
 
+/** A finish reaches only a little past its content's box, which leaves out strokes. This widens the box. */
+export const room = (x: number, y: number, width: number, height: number): string =>
+  rect(x, y, width, height, 'none');
+
 export const layers = (...children: string[]): string => children.join('');
 export const faded = (opacity: number, ...children: string[]): string => tag('g', { opacity }, ...children);
 export const placed = (x: number, y: number, content: string, degrees = 0, scale = 1): string =>
