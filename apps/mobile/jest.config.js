@@ -21,6 +21,7 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')}))`],
 });
 

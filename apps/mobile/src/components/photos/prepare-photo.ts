@@ -8,17 +8,27 @@ import { discardPhotoFile, openPhoto, readPhotoFile } from '@/lib/photos';
 const MAX_MEGABYTES = 100;
 const MAX_MEGAPIXELS = 120;
 const JPEG_QUALITY = 0.88;
-/** Any other format may have clear parts, so it is kept as a PNG. */
-const CAMERA_FORMATS = ['jpg', 'heic'];
 const BROKEN = 'is damaged or incomplete';
-const UNSUPPORTED = 'is not a JPEG, PNG, WebP or GIF picture';
-const DECODING_PROBLEMS: Record<string, string> = {
-  jpg: BROKEN,
-  png: BROKEN,
-  webp: BROKEN,
-  gif: BROKEN,
-  heic: 'is a HEIC photo, which cannot be opened here. Save it as a JPEG first',
-};
+
+interface Format {
+  /** How its files begin. Names and declared types are often wrong. */
+  start: RegExp;
+  /** Whatever may have clear parts is kept as a PNG. */
+  savedAs: SaveFormat;
+  /** Why a file of it would not decode. */
+  problem: string;
+}
+
+const FORMATS: Format[] = [
+  { start: /^\xff\xd8/, savedAs: SaveFormat.JPEG, problem: BROKEN },
+  { start: /^(\x89PNG|GIF8|RIFF.{4}WEBP)/s, savedAs: SaveFormat.PNG, problem: BROKEN },
+  {
+    start: /^.{4}ftyp(hei|hev|mif1)/s,
+    savedAs: SaveFormat.JPEG,
+    problem: 'is a HEIC photo, which cannot be opened here. Save it as a JPEG first',
+  },
+];
+const OTHER_FORMAT = { savedAs: SaveFormat.PNG, problem: 'is not a JPEG, PNG, WebP or GIF picture' };
 
 /** Its message continues a sentence that begins with the file's name. */
 export class UnusablePhoto extends Error {}
@@ -27,25 +37,25 @@ export interface PreparedPhoto extends Size {
   bytes: Uint8Array;
 }
 
-/** Goes by the file's content, since names and declared types are often wrong. */
-function headerOf(bytes: Uint8Array): Partial<Size> & { type?: string } {
+/** Read from the header, so that a vast picture is refused before it is decoded. */
+function pixelsClaimed(bytes: Uint8Array): number {
   try {
-    return imageMeta(bytes);
-  } catch (error) {
-    // The decoder has the last word. A header that breaks off still names its format.
-    return { type: /heic|jpg|png|webp|gif/i.exec(String(error))?.[0].toLowerCase() };
+    const { width = 0, height = 0 } = imageMeta(bytes);
+    return width * height;
+  } catch {
+    return 0;
   }
 }
 
-async function formatOf(file: PhotoFile): Promise<string> {
+async function formatOf(file: PhotoFile): Promise<Omit<Format, 'start'>> {
   if ((file.bytes ?? 0) > MAX_MEGABYTES * 1e6) throw new UnusablePhoto(`is larger than ${MAX_MEGABYTES} MB`);
   const bytes = await readPhotoFile(file.uri);
   if (bytes.length === 0) throw new UnusablePhoto('is empty');
-  const { type = '', width = 0, height = 0 } = headerOf(bytes);
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
+  if (pixelsClaimed(bytes) > MAX_MEGAPIXELS * 1e6) {
     throw new UnusablePhoto(`has more than ${MAX_MEGAPIXELS} megapixels`);
   }
-  return type;
+  const beginning = String.fromCharCode(...bytes.subarray(0, 16));
+  return FORMATS.find(({ start }) => start.test(beginning)) ?? OTHER_FORMAT;
 }
 
 async function encode(photo: OpenedPhoto, format: SaveFormat): Promise<PreparedPhoto> {
@@ -68,9 +78,7 @@ async function encode(photo: OpenedPhoto, format: SaveFormat): Promise<PreparedP
 export async function preparePhoto(file: PhotoFile): Promise<PreparedPhoto> {
   const format = await formatOf(file);
   const photo = await openPhoto(file.uri).catch(() => {
-    throw new UnusablePhoto(DECODING_PROBLEMS[format] ?? UNSUPPORTED);
+    throw new UnusablePhoto(format.problem);
   });
-  return encode(photo, CAMERA_FORMATS.includes(format) ? SaveFormat.JPEG : SaveFormat.PNG).finally(
-    photo.close,
-  );
+  return encode(photo, format.savedAs).finally(photo.close);
 }
