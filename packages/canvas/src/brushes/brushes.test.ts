@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { boxContains, paintedBounds, snapToPixels } from '../geometry';
 import { inkColour, SK } from '../painter';
 import { along, capture, largestDifference, place, render, shape, stroke, text } from '../testing/pictures';
-import { InkTrail, isPlainBrush, plainInkAttributes, ShownInk } from '.';
+import { InkTrail, isPlainBrush, plainInkLook, plainInkPath, ShownInk } from '.';
 
 const LINE = along(30, (share) => [share * 140 - 70, 0, 0.5]);
 const LOOP = along(120, (share) => [Math.cos(share * 7.5) * 60, Math.sin(share * 15) * 45, 0.5]);
@@ -188,7 +188,7 @@ describe('a growing pen-down', () => {
   it('gives a plain brush the same picture through its SVG attributes', async () => {
     expect(BRUSHES.filter(isPlainBrush)).toEqual(['pen']);
     const trail = trailOf({ ...style, brush: 'pen' }, LOOP);
-    const { d, fill } = plainInkAttributes(trail);
+    const [d, { fill }] = [plainInkPath(trail.pieces()), plainInkLook(trail.style)];
     const live = await capture((canvas, { skia }) => {
       canvas.clear(inkColour('#ffffff'));
       const paint = skia.Paint();

@@ -1,5 +1,6 @@
 import { overlapOfBoxes, unionOfBoxes, type Box } from '../geometry/box';
 import { polylinePath } from '../geometry/path-data';
+import type { InkStyle } from './brush';
 import { coatContours, type InkPiece, type InkTrail } from './ink-trail';
 import { BRUSH_RECIPES } from './recipes';
 
@@ -55,16 +56,16 @@ function pathDataOf(piece: InkPiece): string {
   return data;
 }
 
-/** The attributes of an SVG path that draws a plain brush's pen-down, once moved to the trail's origin. */
-export function plainInkAttributes(trail: InkTrail) {
-  const { brush, colour, size, opacity } = trail.style;
+/** SVG path data for some pieces of a plain brush's pen-down, relative to the trail's origin. */
+export const plainInkPath = (pieces: readonly InkPiece[]): string => pieces.map(pathDataOf).join('');
+
+/** How those paths are drawn. The opacity is for their group, so that they do not darken where they meet. */
+export function plainInkLook({ brush, colour, size, opacity }: Omit<InkStyle, 'seed'>) {
   const { lineWidth, alpha = 1 } = BRUSH_RECIPES[brush].coats[0] ?? {};
   return {
-    d: trail.pieces().map(pathDataOf).join(''),
+    opacity: alpha * opacity,
     fill: lineWidth ? 'none' : colour,
-    fillOpacity: alpha * opacity,
     stroke: lineWidth ? colour : 'none',
-    strokeOpacity: alpha * opacity,
     strokeWidth: (lineWidth ?? 0) * size,
     strokeLinecap: 'round',
     strokeLinejoin: 'round',

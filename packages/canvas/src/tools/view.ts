@@ -20,8 +20,7 @@ export const MAX_ZOOM = 6;
 
 const SIDE_MARGIN = 12;
 const TOP_MARGIN = { least: 12, most: 40 };
-/** The selection bar floats over this much of the canvas. */
-const BOTTOM_MARGIN = 64;
+const BOTTOM_MARGIN = 8;
 
 /** The page keeps to whole points, so that its layers fall on whole pixels. */
 export function restingView({ width, height }: Size): PageView {

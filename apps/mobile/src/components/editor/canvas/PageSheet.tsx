@@ -1,0 +1,41 @@
+import { PAGE_BOX } from '@junk-journal/canvas';
+import type { Page } from '@junk-journal/records';
+import { useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { PageThumbnail, Paper } from '@/components/page-view';
+import { paperOf, useEditor } from '@/stores/editor';
+import { shadow } from '@/theme';
+import type { CanvasDisplay } from './canvas-display';
+import { LayerStack } from './LayerStack';
+import { PageSpace } from './PageSpace';
+
+interface PageSheetProps {
+  page: Page;
+  display: CanvasDisplay;
+  restingScale: number;
+}
+
+/** The page: its stored picture at once, then its layers. */
+export function PageSheet({ page, display: { live, scene: painter, traces }, restingScale }: PageSheetProps) {
+  const scene = useStore(painter.shown);
+  const background = useEditor((editor) => paperOf(page, editor.previewed));
+  const brush = useEditor((editor) => editor.brush.brush);
+  // In the same frame as the layers that took them in, so that ink neither blinks nor doubles.
+  useLayoutEffect(() => traces.settle(scene?.traceCount ?? 0), [traces, scene]);
+
+  const width = PAGE_BOX.width * restingScale;
+  return (
+    <>
+      <PageSpace testID="page-canvas" view={live.view} viewScale={restingScale} style={styles.sheet}>
+        <Paper background={background} width={width} />
+        {!scene && <PageThumbnail storedOnly holder={page} width={width} style={styles.stored} />}
+      </PageSpace>
+      {scene && (
+        <LayerStack ref={traces.stack} scene={scene} background={background} brush={brush} live={live} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ sheet: { boxShadow: shadow.page }, stored: { position: 'absolute' } });

@@ -1,0 +1,31 @@
+import { PAGE_BOX, scaleSize } from '@junk-journal/canvas';
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { Live } from './live';
+
+interface PageSpaceProps {
+  view: Live['view'];
+  /** The points that a page unit takes in the children's layout. */
+  viewScale: number;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** A view that lies exactly on the page, however that is zoomed and panned. */
+export function PageSpace({ view, viewScale, style, testID, children }: PageSpaceProps) {
+  const followsView = useAnimatedStyle(() => {
+    const { x, y, scale } = view.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: scale / viewScale }] };
+  });
+  return (
+    <Animated.View testID={testID} style={[styles.space, scaleSize(PAGE_BOX, viewScale), style, followsView]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  space: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left' },
+});

@@ -1,0 +1,61 @@
+import { plainInkPath, PAGE_BOX, plainInkLook, type InkTrail } from '@junk-journal/canvas';
+import { useImperativeHandle, useRef, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import { setSvgProps } from '@/lib/svg-props';
+import { useEditor } from '@/stores/editor';
+import type { PenLineHandle } from './traces';
+
+interface PenLineProps {
+  ref: Ref<PenLineHandle>;
+}
+
+const NO_LINE = 'M0 0';
+
+/** The plain line being drawn. Only its tail changes with each point, so a long one costs no more than a short one. */
+export function PenLine({ ref }: PenLineProps) {
+  const { opacity, ...look } = plainInkLook(useEditor((editor) => editor.brush));
+  const page = useRef<G<object>>(null);
+  const line = useRef<G<object>>(null);
+  const body = useRef<Path>(null);
+  const tail = useRef<Path>(null);
+  const shown = useRef<{ trail: InkTrail | null; sealed: number }>({ trail: null, sealed: 0 });
+
+  useImperativeHandle(ref, () => ({
+    show(trail, view) {
+      if (!trail && !shown.current.trail) return;
+      if (trail && trail !== shown.current.trail) {
+        setSvgProps(page.current, { transform: `translate(${view.x} ${view.y}) scale(${view.scale})` });
+        setSvgProps(line.current, { transform: `translate(${trail.origin.x} ${trail.origin.y})` });
+      }
+      const pieces = trail?.pieces() ?? [];
+      const sealed = pieces.slice(0, -1);
+      if (sealed.length !== shown.current.sealed)
+        setSvgProps(body.current, { d: plainInkPath(sealed) || NO_LINE });
+      setSvgProps(tail.current, { d: plainInkPath(pieces.slice(-1)) || NO_LINE });
+      shown.current = { trail, sealed: sealed.length };
+    },
+  }));
+
+  return (
+    <View aria-hidden style={styles.sheet}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <ClipPath id="page-edge">
+            <Rect {...PAGE_BOX} />
+          </ClipPath>
+        </Defs>
+        <G ref={page}>
+          <G clipPath="url(#page-edge)">
+            <G ref={line} opacity={opacity}>
+              <Path ref={body} d={NO_LINE} {...look} />
+              <Path ref={tail} d={NO_LINE} {...look} />
+            </G>
+          </G>
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ sheet: { position: 'absolute', inset: 0, pointerEvents: 'none' } });
