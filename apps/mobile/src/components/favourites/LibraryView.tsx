@@ -74,6 +74,21 @@ export function LibraryView({ destination, inEditor, renderHeader }: LibraryView
 
   return (
     <>
+      {selectedIds ? (
+        <SelectionBar
+          selected={all.filter(({ id }) => selectedIds.has(id))}
+          placeLabel={destination.label}
+          onPlace={pickAll}
+          onSelectAll={() => selection.add(items)}
+          onDone={selection.end}
+        />
+      ) : (
+        <AddPicturesBar
+          folderId={shelf.folderId}
+          onAdded={shelf.folderId ? undefined : place.showAll}
+          onPhotographed={setCutId}
+        />
+      )}
       <SearchRow label="Search favourites" {...place.searchField}>
         <SortButton />
         <IconButton
@@ -92,21 +107,6 @@ export function LibraryView({ destination, inEditor, renderHeader }: LibraryView
         header={<>{shelf.value === null && renderHeader?.(query)}</>}
         empty={query.trim() ? <NoMatches onShowAll={place.showAll} /> : <EmptyState {...shelf.empty} />}
       />
-      {selectedIds ? (
-        <SelectionBar
-          selected={all.filter(({ id }) => selectedIds.has(id))}
-          placeLabel={destination.label}
-          onPlace={pickAll}
-          onSelectAll={() => selection.add(items)}
-          onDone={selection.end}
-        />
-      ) : (
-        <AddPicturesBar
-          folderId={shelf.folderId}
-          onAdded={shelf.folderId ? undefined : place.showAll}
-          onPhotographed={setCutId}
-        />
-      )}
       {opened && (
         <ItemSheet
           item={opened}

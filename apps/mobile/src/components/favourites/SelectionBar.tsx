@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Sheet, Text } from '@/components/ui';
 import { counted } from '@/lib/counted';
 import { removeFromLibrary, type LibraryItem } from '@/stores/library';
-import { BottomBar } from './BottomBar';
+import { space } from '@/theme';
+import { ActionBar } from './ActionBar';
 import { FolderChoices } from './FolderChoices';
 
 interface SelectionBarProps {
@@ -22,28 +23,27 @@ export function SelectionBar({ selected, placeLabel, onPlace, onSelectAll, onDon
     onDone();
   };
   return (
-    <BottomBar>
-      <View style={styles.line}>
-        <Text role="status" variant="label" tabular style={styles.grow}>
-          {selected.length} selected
-        </Text>
-        <Button compact variant="plain" label="Select all" onPress={onSelectAll} />
-        <Button compact variant="plain" label="Cancel" onPress={onDone} />
+    <ActionBar>
+      <Text role="status" variant="label" tabular style={styles.count}>
+        {selected.length} selected
+      </Text>
+      <View style={styles.actions}>
+        <IconButton icon="checkmark-done" label="Select all" onPress={onSelectAll} />
+        <IconButton
+          icon="add-circle"
+          label={placeLabel}
+          colour="primaryStrong"
+          disabled={disabled}
+          onPress={() => void onPlace(selected).then((isPlaced) => isPlaced && onDone())}
+        />
+        <IconButton
+          icon="folder-outline"
+          label="File in folders"
+          disabled={disabled}
+          onPress={() => setIsFiling(true)}
+        />
+        <IconButton icon="trash-outline" label="Remove" colour="error" disabled={disabled} onPress={remove} />
       </View>
-      <Button
-        compact
-        label={placeLabel}
-        disabled={disabled}
-        style={styles.grow}
-        onPress={() => void onPlace(selected).then((isPlaced) => isPlaced && onDone())}
-      />
-      <IconButton
-        icon="folder-outline"
-        label="File in folders"
-        disabled={disabled}
-        onPress={() => setIsFiling(true)}
-      />
-      <IconButton icon="trash-outline" label="Remove" colour="error" disabled={disabled} onPress={remove} />
       <Sheet
         visible={isFiling}
         title={`File ${counted(selected.length, 'item')}`}
@@ -52,11 +52,8 @@ export function SelectionBar({ selected, placeLabel, onPlace, onSelectAll, onDon
       >
         <FolderChoices items={selected} />
       </Sheet>
-    </BottomBar>
+    </ActionBar>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { width: '100%', flexDirection: 'row', alignItems: 'center' },
-  grow: { flex: 1 },
-});
+const styles = StyleSheet.create({ count: { flex: 1 }, actions: { flexDirection: 'row', gap: space.xs } });

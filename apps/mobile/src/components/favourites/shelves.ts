@@ -19,7 +19,7 @@ const EVERYTHING: Shelf = {
   empty: {
     icon: 'heart-outline',
     title: 'Start your stash',
-    message: 'Heart a sticker while you decorate a page, or add your own tickets, receipts and photos below.',
+    message: 'Heart a sticker while you decorate a page, or add your own tickets, receipts and photos.',
   },
 };
 
@@ -65,7 +65,7 @@ const folderShelf = ({ id, name }: Folder): Shelf => ({
   empty: {
     icon: 'folder-open-outline',
     title: 'This folder is empty',
-    message: 'Add pictures below, or select items under All and file them here.',
+    message: 'Add pictures here, or select items under All and file them here.',
   },
 });
 

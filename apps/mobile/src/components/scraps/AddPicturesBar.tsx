@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { BottomBar } from '@/components/favourites/BottomBar';
+import { ActionBar } from '@/components/favourites/ActionBar';
 import { photoContent } from '@/components/photos/photo-content';
 import { pickPhotos, type PhotoSource } from '@/components/photos/pick-photos';
 import { Button, Text } from '@/components/ui';
@@ -41,42 +41,44 @@ export function AddPicturesBar({ folderId, onAdded, onPhotographed }: AddPicture
 
   if (progress) {
     return (
-      <BottomBar>
+      <ActionBar>
         <ActivityIndicator aria-hidden color={palette.primaryStrong} />
         <Text role="status" variant="label" tabular>
           Adding picture {progress.done + 1} of {progress.total}
         </Text>
-      </BottomBar>
+      </ActionBar>
     );
   }
   return (
-    <BottomBar>
+    <>
+      <ActionBar>
+        <Button
+          compact
+          variant="tinted"
+          icon="images-outline"
+          label="Add pictures"
+          style={styles.button}
+          onPress={() => void add('gallery')}
+        />
+        <Button
+          compact
+          variant="tinted"
+          icon="camera-outline"
+          label="Take a photo"
+          style={styles.button}
+          onPress={() => void add('camera')}
+        />
+      </ActionBar>
       {repeats > 0 && (
         <Text role="status" variant="small" colour="secondaryText" centred style={styles.note}>
           You had {counted(repeats, 'picture')} already, so {repeats === 1 ? 'it is' : 'each is'} kept once
         </Text>
       )}
-      <Button
-        compact
-        variant="tinted"
-        icon="images-outline"
-        label="Add pictures"
-        style={styles.button}
-        onPress={() => void add('gallery')}
-      />
-      <Button
-        compact
-        variant="tinted"
-        icon="camera-outline"
-        label="Take a photo"
-        style={styles.button}
-        onPress={() => void add('camera')}
-      />
-    </BottomBar>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { width: '100%', paddingBottom: space.sm },
+  note: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   button: { flex: 1 },
 });
