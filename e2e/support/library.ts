@@ -1,6 +1,6 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { fetchCatalogue } from '@junk-journal/backend-client';
-import { STARTER_ASSETS } from '@junk-journal/catalogue';
 import { liveRecords } from '@junk-journal/device-store';
 import { adding, addingScrap, dayPageId, freshElement, freshFavourite } from '@junk-journal/rules';
 import sharp from 'sharp';
@@ -75,12 +75,7 @@ export async function chooseFiles(page, tap, files) {
 export const addPictures = (page, ...files) =>
   chooseFiles(page, () => button(page, 'Add pictures').tap(), files);
 
-export async function uploaded(account, picture) {
-  const { buffer } = await picture;
-  const imageKey = createHash('sha256').update(buffer).digest('hex');
-  await account.backend.uploadMedia(imageKey, buffer);
-  return imageKey;
-}
+export const uploaded = async (account, picture) => account.backend.uploadMedia((await picture).buffer);
 
 /** A stored picture's size, and its colour at a place given in shares of that size. */
 export async function pictureOnServer(account, imageKey) {
@@ -94,13 +89,23 @@ export async function pictureOnServer(account, imageKey) {
   return { width: info.width, height: info.height, at };
 }
 
-/** An asset that only the server has, and whose name no other shares. */
-export async function servedAsset(account, isWanted) {
+const isStarter = ({ id }) =>
+  existsSync(new URL(`../../apps/mobile/assets/starter/${id}.webp`, import.meta.url));
+
+/** The assets whose names no other shares: those inside the app, and those that only the server has. */
+export async function catalogueOf(account) {
   const { items } = await fetchCatalogue(account.backend.request);
-  const isAlone = ({ id, name }) => !items.some((other) => other.id !== id && other.name === name);
-  return items.find(
-    (asset) => isWanted(asset) && !STARTER_ASSETS.some(({ id }) => id === asset.id) && isAlone(asset),
+  const named = items.filter(
+    ({ id, name }) => !items.some((other) => other.id !== id && other.name === name),
   );
+  const stickers = named.filter(({ type, milestone }) => type === 'sticker' && milestone === null);
+  return {
+    starters: stickers.filter(isStarter),
+    served: stickers.filter((asset) => !isStarter(asset) && !asset.isPremium),
+    premium: stickers.filter(({ isPremium }) => isPremium),
+    images: named.filter(({ type, isPremium }) => type === 'image' && !isPremium),
+    milestones: named.filter(({ milestone }) => milestone !== null),
+  };
 }
 
 export const hearting = (account, asset, fields = {}) =>

@@ -27,7 +27,7 @@ export async function decodePatch(bytes: Uint8Array, shares: Box, longEdge: numb
   try {
     return await withSurface(skia, { width: part.width * scale, height: part.height * scale }, (surface) => {
       const box = { x: 0, y: 0, width: surface.width(), height: surface.height() };
-      picture.draw(surface.getCanvas(), part, box);
+      picture.draw(surface.getCanvas(), part, box, [1, 0, 0, 1, 0, 0]);
       const data = surface.getCanvas().readPixels(0, 0, formatOf(box));
       if (!(data instanceof Uint8Array)) throw new Error('The picture could not be read');
       return { ...box, data };

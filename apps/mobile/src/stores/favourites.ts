@@ -1,6 +1,6 @@
 import { liveRecords, type Tables } from '@junk-journal/device-store';
 import type { Asset, Favourite } from '@junk-journal/records';
-import { adding, favouriteId, freshFavourite, removing } from '@junk-journal/rules';
+import { adding, changing, favouriteId, freshFavourite, removing } from '@junk-journal/rules';
 import { useMemo } from 'react';
 import { accountId, deviceStore, useJournals } from './account';
 import { commitWithUndo } from './undoable-action';
@@ -38,5 +38,8 @@ export function toggleFavourite(targetType: Favourite['targetType'], targetId: s
   const favourite = liveFavourite(deviceStore().snapshot.tables, targetId);
   if (favourite) return commitWithUndo([removing('favourite', favourite)], 'Removed from Favourites');
   const fresh = freshFavourite({ userId: accountId(), targetType, targetId, ...(asset && { asset }) });
-  void deviceStore().commit([adding('favourite', fresh)]);
+  // One that was hearted before keeps its name and folders, and comes to the front.
+  const binned = deviceStore().snapshot.tables.favourite.get(fresh.id);
+  const renewal = binned ? [changing('favourite', binned, { usedAt: fresh.createdAt })] : [];
+  void deviceStore().commit([adding('favourite', fresh), ...renewal]);
 }

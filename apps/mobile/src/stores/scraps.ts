@@ -1,7 +1,15 @@
 import { boxCentre, frameAround, PAGE_BOX } from '@junk-journal/canvas';
 import type { Tables } from '@junk-journal/device-store';
 import type { ElementContent, PageElement, Scrap } from '@junk-journal/records';
-import { addingScrap, byStacking, freshElement, removing, scrapIdFor } from '@junk-journal/rules';
+import {
+  addingScrap,
+  byStacking,
+  changing,
+  freshElement,
+  removing,
+  scrapIdFor,
+  type Edit,
+} from '@junk-journal/rules';
 import { newId } from '@/lib/ids';
 import { accountId, deviceStore, useJournals } from './account';
 import { commitWithUndo } from './undoable-action';
@@ -19,18 +27,30 @@ export function liveScrap(tables: Tables, id: string | undefined): Scrap | undef
 export const useIsScrap = (id: string | undefined): boolean =>
   useJournals(({ tables }) => liveScrap(tables, id) !== undefined);
 
-/** Keeps pictures and shapes in one action, and gives how many the library did not have yet. */
+/**
+ * Keeps pictures and shapes in one action, and gives how many the library did not have yet. One that it has, or
+ * had, comes to the front and joins the folders.
+ */
 export function keepScraps(contents: readonly ElementContent[], labels: Labels = {}): number {
   const { tables } = deviceStore().snapshot;
-  const byId = new Map(contents.map((content) => [scrapIdOf(content), content]));
-  const additions = [...byId].flatMap(([id, content]) => {
-    if (!id || liveScrap(tables, id)) return [];
-    const kind = content.kind === 'shape' ? 'shape' : 'picture';
-    const element = freshElement(content, { id, pageId: id });
-    return [addingScrap({ id, ownerId: accountId(), kind, ...labels }, [element])];
-  });
-  void deviceStore().commit(additions.flat());
-  return additions.length;
+  const edits: Edit[] = [];
+  let newCount = 0;
+  for (const [id, content] of new Map(contents.map((each) => [scrapIdOf(each), each]))) {
+    if (!id) continue;
+    const known = tables.scrap.get(id);
+    if (!known || known.deletedAt) {
+      const kind = content.kind === 'shape' ? 'shape' : 'picture';
+      const element = freshElement(content, { id, pageId: id });
+      edits.push(...addingScrap({ id, ownerId: accountId(), kind, ...labels }, [element]));
+      newCount++;
+    }
+    if (known) {
+      const folderIds = [...new Set([...known.folderIds, ...(labels.folderIds ?? [])])];
+      edits.push(changing('scrap', known, { folderIds, usedAt: new Date().toISOString() }));
+    }
+  }
+  void deviceStore().commit(edits);
+  return newCount;
 }
 
 export function toggleScrap(content: ElementContent, name = ''): void {

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: space.lg,
     borderRadius: radius.card,
-    backgroundColor: onPaper.sunken,
+    backgroundColor: onPaper.border,
   },
 });

@@ -1,7 +1,7 @@
 import type { Asset, PageElement, PicturePayload } from '@junk-journal/records';
 import { useState } from 'react';
 import { LabelsDialog } from '@/components/favourites/LabelsDialog';
-import { IconButton } from '@/components/ui';
+import { ToolButton } from '@/components/pickers/ToolButton';
 import { useCatalogue } from '@/stores/catalogue';
 import { useSelectedElements } from '@/stores/editor';
 import { toggleFavourite, useIsFavourite } from '@/stores/favourites';
@@ -52,7 +52,7 @@ export function SelectionLibraryActions() {
   return (
     <>
       {(scrapId ?? assetId) && (
-        <IconButton
+        <ToolButton
           role="switch"
           aria-checked={isHearted}
           label="Favourite"
@@ -61,15 +61,16 @@ export function SelectionLibraryActions() {
           onPress={toggle}
         />
       )}
-      <IconButton
+      <ToolButton
         icon="bookmark-outline"
-        label="Save as component"
+        label="Keep"
+        aria-label="Keep as component"
         disabled={selected.length === 0}
         onPress={() => setSaving(selected)}
       />
       {saving && (
         <LabelsDialog
-          title="Save as component"
+          title="Keep as component"
           labels={NO_LABELS}
           placeholder="Component"
           onSave={(labels) => keepComponent(saving, labels)}

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   tile: {
     borderRadius: radius.card,
     overflow: 'hidden',
-    backgroundColor: onPaper.sunken,
+    backgroundColor: onPaper.border,
     userSelect: 'none',
   },
   face: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -8,6 +8,7 @@ import { openPage } from '@/lib/navigation';
 import { deviceStore } from '@/stores/account';
 import { insertElements, pageElements, perform, select, useEditor } from '@/stores/editor';
 import { ensureDayPage } from '@/stores/today';
+import { commitWithUndo } from '@/stores/undoable-action';
 import { backdropContent } from './insertable';
 
 /** One item's elements, bottom first, around the page's centre. */
@@ -20,6 +21,7 @@ export interface Destination {
   fill(image: Asset): Promise<boolean>;
 }
 
+const ADDED = 'Added to today’s page';
 const SCATTER = { x: 520, y: 800 };
 
 /** All the elements, from `z` upwards. Items after the first are strewn about, so that each can be seen. */
@@ -68,7 +70,11 @@ export function editedPage(onInserted: () => void): Destination {
   };
 }
 
-async function editToday(editsFor: (pageId: string, present: Layout) => Edit[]): Promise<boolean> {
+/** Offers to open the page; or, for a batch that would be tedious to delete there, to undo it. */
+async function editToday(
+  editsFor: (pageId: string, present: Layout) => Edit[],
+  isBatch = false,
+): Promise<boolean> {
   const store = deviceStore();
   const pageId = ensureDayPage();
   const close = await store.openElements(pageId);
@@ -76,24 +82,28 @@ async function editToday(editsFor: (pageId: string, present: Layout) => Edit[]):
   const edits = editsFor(pageId, present);
   const growth = edits.reduce((sum, { after }) => sum + (after ? 1 : -1), 0);
   const room = Math.max(0, LIMITS.elementsPerPage - present.length);
-  const fits = growth <= room;
-  if (fits) void store.commit(edits);
+  const opening = { label: 'Open', onPress: () => openPage(pageId) };
+  if (growth > room) {
+    const lack = room === 0 ? 'is full' : `has room for only ${counted(room, 'more element')}`;
+    notify(`Today’s page ${lack}. A page holds up to ${LIMITS.elementsPerPage}.`, opening);
+  } else if (isBatch) commitWithUndo(edits, ADDED);
+  else {
+    void store.commit(edits);
+    notify(ADDED, opening);
+  }
   close();
-  const lack = room === 0 ? 'is full' : `has room for only ${counted(room, 'more element')}`;
-  const message = fits
-    ? 'Added to today’s page'
-    : `Today’s page ${lack}. A page holds up to ${LIMITS.elementsPerPage}.`;
-  notify(message, { label: 'Open', onPress: () => openPage(pageId) });
-  return fits;
+  return growth <= room;
 }
 
 export const TODAYS_PAGE: Destination = {
   label: 'Add to today’s page',
   place: (layouts) =>
-    editToday((pageId, present) =>
-      strewn(layouts, zAbove(present)).map((element) =>
-        adding('element', copyElement(element, newId(), pageId)),
-      ),
+    editToday(
+      (pageId, present) =>
+        strewn(layouts, zAbove(present)).map((element) =>
+          adding('element', copyElement(element, newId(), pageId)),
+        ),
+      layouts.length > 1,
     ),
   fill: (image) => editToday((pageId, present) => filling(pageId, present, image)),
 };

@@ -51,7 +51,8 @@ const KINDS: Shelf[] = [
     empty: {
       icon: 'layers-outline',
       title: 'No components yet',
-      message: 'Select things on a page and save them as one item, to use again in the same layout.',
+      message:
+        'Select things on a page and tap Keep to save them as one item, to use again in the same layout.',
     },
   },
 ];

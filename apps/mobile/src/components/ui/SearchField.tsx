@@ -24,7 +24,14 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       enterKeyHint="search"
       leading={<Icon name="search" size={18} colour="secondaryText" />}
       trailing={
-        value ? <IconButton icon="close-circle" label="Clear search" colour="secondaryText" onPress={() => onChangeText('')} /> : null
+        value ? (
+          <IconButton
+            icon="close-circle"
+            label="Clear search"
+            colour="secondaryText"
+            onPress={() => onChangeText('')}
+          />
+        ) : undefined
       }
     />
   );
