@@ -1,0 +1,43 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { BUILT_IN_ASSETS } from './art/assets';
+import { createAssetSearch } from './search';
+
+const search = createAssetSearch(BUILT_IN_ASSETS);
+const slugs = (query) => search(query).map(({ fileKey }) => fileKey);
+
+test.each([
+  ['BUTTERFLY', 'animals/butterfly'],
+  ['butterflies', 'animals/butterfly'],
+  ['butterf', 'animals/butterfly'],
+  ['buterfly', 'animals/butterfly'],
+  ['tluip', 'botanicals/tulip'],
+  ['cafe', 'print/corner-cafe-receipt'],
+  ['  rosé ', 'botanicals/rose'],
+  ['fallen leaves', 'botanicals/fallen-leaf'],
+  ["baby's breath", 'pressed/pressed-babys-breath'],
+  ['washi, gingham', 'tape/gingham-rose'],
+  ['doilies daisy', 'lace/daisy-doily'],
+  ['letter q', 'letters/cut-out-q'],
+])('"%s" puts %s among the first results', (query, slug) => {
+  expect(slugs(query).slice(0, 10)).toContain(slug);
+});
+
+test('a word that matches brings no near misses, and every word must match', () => {
+  const found = createAssetSearch(['Rose', 'Rope', 'Red rose'].map((name) => ({ name, tags: [] })));
+  const names = (query) => found(query).map(({ name }) => name);
+  expect(names('rose')).toEqual(['Rose', 'Red rose']);
+  expect(names('rose red')).toEqual(['Red rose']);
+  expect(names('rose zeppelin')).toEqual([]);
+  expect(names(' ')).toEqual(['Rose', 'Rope', 'Red rose']);
+});
+
+test('a personal item is found by its own name, in any script', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme', maxLength: 30 }), (words) => {
+      const item = { name: `scrap ${words}`, tags: [] };
+      expect(createAssetSearch([item])(item.name)).toEqual([item]);
+    }),
+    { seed: 6 },
+  );
+});
