@@ -1,9 +1,10 @@
 import { ScrollView, View } from 'react-native';
+import { TODAYS_PAGE } from '@/components/assets/destinations';
+import { elementsOf, insertableAsset } from '@/components/assets/insertable';
 import { Button, notifyError, Overlay, Text } from '@/components/ui';
 import { radius, shadow, space, themedStyles } from '@/theme';
 import { Fanfare } from './Fanfare';
 import { Rosette, rosetteFor } from './Rosette';
-import { stickOnToday } from './stick-on-today';
 
 interface MilestoneDialogProps {
   days: number;
@@ -45,7 +46,9 @@ export function MilestoneDialog({ days, occasion, onClose }: MilestoneDialogProp
               label="Stick it on today’s page"
               onPress={() => {
                 onClose();
-                stickOnToday(sticker).catch(notifyError);
+                elementsOf(insertableAsset(sticker))
+                  .then((layout) => TODAYS_PAGE.place([layout]))
+                  .catch(notifyError);
               }}
             />
           )}

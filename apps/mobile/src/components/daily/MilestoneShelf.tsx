@@ -2,10 +2,10 @@ import { MILESTONES, nextMilestone, type Streak } from '@junk-journal/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, Text, Touchable } from '@/components/ui';
+import { counted } from '@/lib/counted';
 import { radius, space, themedStyles } from '@/theme';
 import { MilestoneDialog } from './MilestoneDialog';
 import { Rosette } from './Rosette';
-import { dayCount } from './use-days';
 
 interface MilestoneShelfProps {
   streak: Streak;
@@ -34,7 +34,7 @@ export function MilestoneShelf({ streak: { current, best } }: MilestoneShelfProp
               colour={days <= best ? 'text' : 'secondaryText'}
               centred
             >
-              {dayCount(days)}
+              {counted(days, 'day')}
             </Text>
           </Touchable>
         ))}
@@ -45,7 +45,7 @@ export function MilestoneShelf({ streak: { current, best } }: MilestoneShelfProp
         </View>
       )}
       <Text variant="small" colour="secondaryText" centred>
-        {next ? `${dayCount(next - current)} to your ${next}-day rosette` : 'Every rosette is yours.'}
+        {next ? `${counted(next - current, 'day')} to your ${next}-day rosette` : 'Every rosette is yours.'}
       </Text>
       {shown && (
         <MilestoneDialog

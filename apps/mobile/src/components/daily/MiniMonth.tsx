@@ -2,9 +2,10 @@ import { monthGrid } from '@junk-journal/rules';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text, Touchable } from '@/components/ui';
+import { counted } from '@/lib/counted';
 import { formatDate, weekStart } from '@/lib/locale';
 import { space, usePalette } from '@/theme';
-import { dayCount, dayState, type Days } from './use-days';
+import { dayState, type Days } from './use-days';
 
 interface MiniMonthProps {
   days: Days;
@@ -39,7 +40,7 @@ export function MiniMonth({ days, month, width, onPress }: MiniMonthProps) {
 
   return (
     <Touchable
-      aria-label={`${formatDate(month, 'month-year')}, ${dayCount(dots.filled.length)} journaled`}
+      aria-label={`${formatDate(month, 'month-year')}, ${counted(dots.filled.length, 'day')} journaled`}
       style={[styles.month, { width }]}
       onPress={onPress}
     >

@@ -2,10 +2,11 @@ import { addMonths, datesOfMonth, yearOf } from '@junk-journal/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '@/components/ui';
+import { counted } from '@/lib/counted';
 import { radius, space, usePalette } from '@/theme';
 import { MiniMonth, YEAR_MARKS } from './MiniMonth';
 import { Stepper } from './Stepper';
-import { dayCount, dayState, type Days } from './use-days';
+import { dayState, type Days } from './use-days';
 
 interface YearGlanceProps {
   days: Days;
@@ -21,7 +22,7 @@ export function YearGlance({ days, width, onPickMonth }: YearGlanceProps) {
   const year = yearOf(days.today) + yearsOn;
   const months = Array.from({ length: 12 }, (_, month) => addMonths(`${year}-01-01`, month));
   const states = months.flatMap(datesOfMonth).map((date) => dayState(days, date));
-  const count = (state: string) => dayCount(states.filter((each) => each === state).length);
+  const count = (state: string) => counted(states.filter((each) => each === state).length, 'day');
   const monthWidth = Math.floor((width - 2 * space.lg - (COLUMNS - 1) * space.md - 2) / COLUMNS);
 
   return (

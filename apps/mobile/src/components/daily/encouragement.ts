@@ -1,9 +1,9 @@
 import { nextMilestone, type Streak } from '@junk-journal/rules';
-import { dayCount } from './use-days';
+import { counted } from '@/lib/counted';
 
 /** One gentle line about the streak. */
 export function encouragement({ current, best, previous }: Streak): string {
-  if (current <= 1 && best > 1) return `Welcome back. Your best of ${dayCount(best)} is yours to keep.`;
+  if (current <= 1 && best > 1) return `Welcome back. Your best of ${counted(best, 'day')} is yours to keep.`;
   if (current <= 1) {
     return previous > 0
       ? 'Welcome back. Any day is a good day to begin.'

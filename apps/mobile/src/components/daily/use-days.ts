@@ -27,5 +27,3 @@ export function useDays(): Days {
   const pages = useMemo(() => dayPagesOf(accountId(), table.values()), [table]);
   return useMemo(() => ({ today, pages, visited }), [today, pages, visited]);
 }
-
-export const dayCount = (count: number): string => (count === 1 ? '1 day' : `${count} days`);
