@@ -107,7 +107,9 @@ export class DeviceStore {
       this.openCounts.set(holderId, (this.openCounts.get(holderId) ?? 0) + step);
     count(1);
     try {
-      if (!this.confirmed.elements.has(holderId)) await this.inTurn(() => this.rebuild());
+      // Asked again in its turn: when many open at once, the first rebuild loads them all.
+      const isLoaded = () => this.confirmed.elements.has(holderId);
+      if (!isLoaded()) await this.inTurn(() => (isLoaded() ? undefined : this.rebuild()));
     } catch (error) {
       count(-1);
       throw error;

@@ -68,14 +68,10 @@ export function AddPageSheet({ journal, onClose, ...first }: AddPageSheetProps) 
     <Sheet
       title="Add pages"
       onClose={onClose}
-      footer={
-        <>
-          <LandingPreview pages={pages} {...landing} />
-          <Button label={progress ?? action} busy={progress !== undefined} onPress={() => void add()} />
-        </>
-      }
+      footer={<Button label={progress ?? action} busy={progress !== undefined} onPress={() => void add()} />}
     >
       <View style={styles.form}>
+        <LandingPreview pages={pages} {...landing} />
         {pages.length > 0 && <Segments label="Where" options={SIDES} value={side} onChange={setSide} />}
         {(side === 'before' || side === 'after') && (
           <Stepper
@@ -86,7 +82,11 @@ export function AddPageSheet({ journal, onClose, ...first }: AddPageSheetProps) 
           />
         )}
         <SourceTabs value={sourceName} hasPages={pages.length > 0} onChange={setSourceName} />
-        <source.Options {...setting} onChange={(change) => setChosen({ ...chosen, ...change })} />
+        <source.Options
+          key={neighbour?.id}
+          {...setting}
+          onChange={(change) => setChosen({ ...chosen, ...change })}
+        />
       </View>
     </Sheet>
   );

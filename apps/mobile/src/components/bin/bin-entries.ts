@@ -17,19 +17,23 @@ function entriesOf(journal: Journal, pages: JournalTables['page']): BinEntry[] {
     return [{ record: journal, deletedAt: journal.deletedAt, name: journal.title, detail }];
   }
   let livePagesBefore = 0;
+  const deletedTogether = new Map<string, number>();
   return journal.pageOrder.flatMap((id) => {
     const page = pages.get(id);
     if (page?.journalId !== journal.id) return [];
-    if (page.deletedAt) {
-      return {
-        record: page,
-        deletedAt: page.deletedAt,
-        name: pageLabel(page, livePagesBefore),
-        detail: journal.title,
-      };
+    const { deletedAt } = page;
+    if (!deletedAt) {
+      livePagesBefore++;
+      return [];
     }
-    livePagesBefore++;
-    return [];
+    const companionsBefore = deletedTogether.get(deletedAt) ?? 0;
+    deletedTogether.set(deletedAt, companionsBefore + 1);
+    return {
+      record: page,
+      deletedAt,
+      name: pageLabel(page, livePagesBefore + companionsBefore),
+      detail: journal.title,
+    };
   });
 }
 

@@ -8,7 +8,7 @@ import { bookLayoutFor, type BookLayout, type BookProps, type BookView, type Ope
 import { FlipBook } from './FlipBook';
 import { PageCaptions } from './PageCaptions';
 import { SlidingSpreads } from './SlidingSpreads';
-import { useTurning } from './use-turning';
+import { hasJustSwiped, useTurning } from './use-turning';
 
 interface BookDeskProps extends OpenBook {
   onAdd: () => void;
@@ -25,7 +25,7 @@ export function BookDesk({ onAdd, ...open }: BookDeskProps) {
   const { journal, pages, view, stops } = open;
   const [desk, onLayout] = useMeasuredSize();
   const layout = desk && bookLayoutFor(desk, view);
-  const { position, swipe, hasJustSwiped } = useTurning(stops, layout ? TRAVEL[view](layout) : 1);
+  const { position, swipe } = useTurning(stops, layout ? TRAVEL[view](layout) : 1);
 
   function press(page: Page | undefined) {
     if (hasJustSwiped()) return;

@@ -9,14 +9,23 @@ const GLIDE = { duration: 300, easing: Easing.out(Easing.cubic) };
 const FOLLOW_THROUGH = 0.2;
 const SHARE_THAT_TURNS = 0.3;
 const GIVE_AT_THE_ENDS = 0.25;
-const CLICK_AFTER_SWIPE_MS = 250;
+const CLICK_AFTER_SWIPE_MS = 50;
+
+let justSwiped = false;
+
+function noteSwipe(): void {
+  justSwiped = true;
+  setTimeout(() => (justSwiped = false), CLICK_AFTER_SWIPE_MS);
+}
+
+/** A browser ends a mouse's swipe with a click on whatever it began on. */
+export const hasJustSwiped = (): boolean => justSwiped;
 
 /** A position that follows a sideways swipe and comes to rest on a stop. A finger goes `travel` for one turn. */
 export function useTurning({ stop, first, last, onTurn }: Stops, travel: number) {
   const position = useSharedValue(stop);
   const restingAt = useSharedValue(stop);
   const grabbedAt = useSharedValue(stop);
-  const swipedAt = useSharedValue(0);
 
   useEffect(() => {
     const distance = Math.abs(stop - restingAt.get());
@@ -42,11 +51,8 @@ export function useTurning({ stop, first, last, onTurn }: Stops, travel: number)
       if (next !== restingAt.get()) scheduleOnRN(onTurn, next);
       restingAt.set(next);
       position.set(withTiming(next, GLIDE));
-      swipedAt.set(Date.now());
+      scheduleOnRN(noteSwipe);
     });
 
-  /** A browser ends a mouse's swipe with a click on whatever it began on. */
-  const hasJustSwiped = () => Date.now() - swipedAt.get() < CLICK_AFTER_SWIPE_MS;
-
-  return { position, swipe, hasJustSwiped };
+  return { position, swipe };
 }

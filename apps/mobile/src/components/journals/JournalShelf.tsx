@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Card, Icon, Row } from '@/components/ui';
 import { useMeasuredSize } from '@/lib/use-measured-size';
+import { useSync } from '@/stores/sync';
 import { space, TABLET_WIDTH } from '@/theme';
 import { FirstJournalTile } from './FirstJournalTile';
 import { JournalTile } from './JournalTile';
@@ -20,7 +21,9 @@ export function JournalShelf({ journals, onCreate, onOptions }: JournalShelfProp
   const gap = width < TABLET_WIDTH ? space.lg : space.xl;
   const columns = Math.max(2, Math.floor(width / COVER_WIDTH));
   const tileWidth = Math.floor((width - gap * (columns + 1)) / columns);
-  const tiles = journals.every(({ isDaily }) => isDaily) ? [...journals, null] : journals;
+  // A new device cannot know that the shelf is empty until it has heard from the server.
+  const isEmpty = useSync(({ hasHistory }) => hasHistory) && journals.every(({ isDaily }) => isDaily);
+  const tiles = isEmpty ? [...journals, null] : journals;
 
   return (
     <View style={styles.shelf} onLayout={onLayout}>
