@@ -107,17 +107,15 @@ export class ChangeQueue {
   private absorbingEarlierWrite(change: PendingChange): PendingChange {
     const { body } = change;
     if (body.type !== 'write') return change;
-    for (const [key, entry] of this.entries) {
-      const earlier = entry.find((queued) => !queued.refusal && body.replaces.includes(queued.change.id));
-      if (earlier?.change.body.type !== 'write') continue;
-      const replaces = [...earlier.change.body.replaces, ...body.replaces];
-      if (replaces.length > MAX_REPLACED_WRITES) break;
-      this.put(
-        key,
-        entry.filter((queued) => queued !== earlier),
-      );
-      return { ...change, body: { ...body, replaces } };
-    }
-    return change;
+    // Only the element's latest content can go: a delete queued after a write is a delete of that write.
+    const earlier = this.list().findLast(
+      ({ change: queued }) =>
+        queued.entityId === change.entityId && !['set', 'toggle'].includes(queued.body.type),
+    );
+    if (earlier?.change.body.type !== 'write' || earlier.refusal) return change;
+    const replaces = [...earlier.change.body.replaces, ...body.replaces];
+    if (!body.replaces.includes(earlier.change.id) || replaces.length > MAX_REPLACED_WRITES) return change;
+    this.revise((queued) => (queued === earlier ? undefined : queued));
+    return { ...change, body: { ...body, replaces } };
   }
 }

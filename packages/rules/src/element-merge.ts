@@ -69,7 +69,7 @@ function filled(merge: Merge, record: PageElement): Slot {
   return { id: slot.id, record, provenance: worked(merge, provenance) };
 }
 
-/** `main` and a copy that holds `loser`: the given one, else a new one. */
+/** `main` and a copy that holds `loser`: the given one, else a new one. No device has seen the two side by side. */
 function withCopy({ copies, change, seq }: Merge, main: Slot, loser: PageElement, copy?: LiveSlot): Slot[] {
   const id = copy?.id ?? derivedId('copy', change.id);
   const { kind, payload, writeId, seeded } = loser;
@@ -77,7 +77,7 @@ function withCopy({ copies, change, seq }: Merge, main: Slot, loser: PageElement
   const record = { ...place, id, kind, payload, writeId, seeded } as PageElement;
   const copyIds = [...new Set([...copies.map((each) => each.id), id])];
   return [
-    { ...main, provenance: { ...main.provenance, copyIds } },
+    { ...main, provenance: { ...withWork(main.provenance, THE_MERGE, seq), copyIds } },
     { id, record, provenance: withWork(copy?.provenance ?? {}, THE_MERGE, seq) },
   ];
 }

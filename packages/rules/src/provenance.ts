@@ -84,5 +84,6 @@ export function restores({ removal }: Provenance, change: PendingChange): boolea
   if (!removal || !isWork(change)) return false;
   if (change.body.type === 'set' || change.body.type === 'toggle') return isUnseen(removal, change);
   // An editor can stay open on a page that is deleted under it, so new content counts even after a seen delete.
-  return removal.device !== change.device || change.at > removal.at;
+  // The exception is work that was held back, and that its own device went on to delete.
+  return change.attempts === 0 || removal.device !== change.device || change.at > removal.at;
 }

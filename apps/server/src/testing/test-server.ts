@@ -22,6 +22,7 @@ export interface TestServer {
   app: FastifyInstance;
   /** As nobody. */
   call: Caller;
+  callerWith(token: string): Caller;
   /** A new account. Tests that each make their own can share one server. */
   signUp(standing?: Partial<Pick<User, 'isPremium' | 'premiumUntil' | 'isCurator'>>): Promise<TestAccount>;
   close(): Promise<void>;
@@ -32,14 +33,20 @@ export async function startTestServer(settings: Partial<Settings> = {}): Promise
   const noSites = { WEB_DIR: randomUUID(), ADMIN_DIR: randomUUID() };
   const app = await buildStandIn({ ...readSettings(noSites), ...settings }, await openTestDatabase());
   const callerWith =
-    (headers: InjectOptions['headers']): Caller =>
+    (token?: string): Caller =>
     (method, path, payload) =>
-      app.inject({ method, url: `/api${path}`, payload, headers });
-  const call = callerWith({});
+      app.inject({
+        method,
+        url: `/api${path}`,
+        payload,
+        headers: token ? { authorization: `Bearer ${token}` } : {},
+      });
+  const call = callerWith();
 
   return {
     app,
     call,
+    callerWith,
     async signUp(standing) {
       const email = `${randomUUID()}@example.com`;
       const { token, user } = (
@@ -48,7 +55,7 @@ export async function startTestServer(settings: Partial<Settings> = {}): Promise
       return {
         token,
         user: standing ? (await call('PUT', '/stand-in/account', { email, ...standing })).json<User>() : user,
-        call: callerWith({ authorization: `Bearer ${token}` }),
+        call: callerWith(token),
       };
     },
     close: () => app.close(),

@@ -5,6 +5,7 @@ import {
   mergeElement,
   NO_CONTENT,
   resummarise,
+  THE_MERGE,
   touched,
   withRemoval,
   withWork,
@@ -56,10 +57,11 @@ export async function applyElementChange(rows: RowSet, change: PendingChange): P
   }
   if (!holder.record) return false;
 
+  const worker = slots.length > 1 ? THE_MERGE : change.device;
   rows.save({
     ...holder,
     record: { ...touched(holder.record, change), ...summary },
-    provenance: leavesWork ? withWork(holder.provenance, change.device, rows.nextSeq) : holder.provenance,
+    provenance: leavesWork ? withWork(holder.provenance, worker, rows.nextSeq) : holder.provenance,
   });
   return slots.some(({ id }) => id !== change.entityId && !before(id));
 }
