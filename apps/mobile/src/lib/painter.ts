@@ -17,7 +17,7 @@ export function loadPainter(): Promise<Painter> {
     (skia) => new Painter(skia),
     (error: unknown) => {
       starting = undefined;
-      throw error;
+      throw new Error('The painting tools have not loaded. Go online and try again', { cause: error });
     },
   ));
 }

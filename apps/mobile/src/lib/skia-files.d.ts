@@ -8,6 +8,9 @@ declare module '*.wasm' {
   export default file;
 }
 
-declare module '@shopify/react-native-skia/lib/module/skia/Skia.web' {
-  export { Skia } from '@shopify/react-native-skia';
+declare module '@shopify/react-native-skia/lib/module/skia/web' {
+  import type { SkiaApi } from '@junk-journal/canvas';
+  import type { CanvasKit } from 'canvaskit-wasm';
+
+  export function JsiSkApi(kit: CanvasKit): SkiaApi;
 }

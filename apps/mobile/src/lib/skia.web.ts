@@ -1,12 +1,15 @@
 import { makeSurfacesPremultiplied, type SkiaApi } from '@junk-journal/canvas';
+import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
+import startCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitFile from 'canvaskit-wasm/bin/full/canvaskit.wasm';
-import { Asset } from 'expo-asset';
+import { readBundledFile } from './bundled-file';
 
-/** Skia's package needs CanvasKit as it is imported, so in a browser nothing else may import its values. */
+/** Skia's package root needs CanvasKit as it is imported, so in a browser nothing may import its values. */
 export async function loadSkia(): Promise<SkiaApi> {
-  const { default: startCanvasKit } = await import('canvaskit-wasm/bin/full/canvaskit');
-  const CanvasKit = await startCanvasKit({ locateFile: () => Asset.fromModule(canvasKitFile).uri });
-  makeSurfacesPremultiplied(CanvasKit);
-  Object.assign(globalThis, { CanvasKit });
-  return (await import('@shopify/react-native-skia/lib/module/skia/Skia.web')).Skia;
+  // Fetched here, since a download that fails inside CanvasKit throws where it cannot be caught.
+  const bytes = (await readBundledFile(canvasKitFile)) as Uint8Array<ArrayBuffer>;
+  const address = URL.createObjectURL(new Blob([bytes], { type: 'application/wasm' }));
+  const kit = await startCanvasKit({ locateFile: () => address }).finally(() => URL.revokeObjectURL(address));
+  makeSurfacesPremultiplied(kit);
+  return JsiSkApi(kit);
 }

@@ -4,6 +4,8 @@ import { boxAround, boxCorners, type Box, type Point } from './box';
 /** In SVG's order: x' = ax + cy + e, y' = bx + dy + f. */
 export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
 
+export const UNMOVED: Matrix = [1, 0, 0, 1, 0, 0];
+
 /** From an element's own coordinates to the page's: flip, scale, rotate, then move. */
 export function placementMatrix({ x, y, scale, rotation, flipped }: Placement): Matrix {
   'worklet';

@@ -1,5 +1,6 @@
 import type { PicturePayload } from '@junk-journal/records';
 import { scaleSize, type Point, type Size } from '../geometry/box';
+import { UNMOVED } from '../geometry/matrix';
 import { imagePointAt } from '../geometry/picture-frame';
 import type { DecodedPicture } from './decoded-picture';
 import { SK, type SkiaApi } from './skia-values';
@@ -19,7 +20,7 @@ export class AlphaMask {
     const surface = makeSurface(skia, scaleSize(whole, Math.min(1, LONG_SIDE / longSideOf(image))));
     const size = { width: surface.width(), height: surface.height() };
     const canvas = surface.getCanvas();
-    image.draw(canvas, whole, { x: 0, y: 0, ...size }, [1, 0, 0, 1, 0, 0]);
+    image.draw(canvas, whole, { x: 0, y: 0, ...size }, UNMOVED);
     const pixels = canvas.readPixels(0, 0, { ...size, colorType: SK.rgba, alphaType: SK.premultiplied });
     surface.dispose();
     this.size = size;
