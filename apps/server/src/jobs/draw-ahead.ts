@@ -8,11 +8,7 @@ import { assetFile, drawingDone, ensureAssetFile } from '../services/asset-pictu
 const REST_MS = 60;
 
 /** Draws the missing thumbnails one at a time, giving way to any picture that somebody is waiting for. */
-export async function drawThumbnails(
-  dataDir: string,
-  ids: readonly string[],
-  stop: AbortSignal,
-): Promise<void> {
+async function drawThumbnails(dataDir: string, ids: readonly string[], stop: AbortSignal): Promise<void> {
   for (const id of ids) {
     if (existsSync(assetFile(dataDir, id, 'thumb'))) continue;
     await rest(REST_MS);

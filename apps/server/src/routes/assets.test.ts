@@ -1,20 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { assetFileUrl } from '@junk-journal/backend-client';
 import { BUILT_IN_ASSETS, drawAsset, THUMB_SIDE } from '@junk-journal/catalogue/art';
 import { assetIdOf } from '@junk-journal/rules';
 import { eq } from 'drizzle-orm';
+import Fastify from 'fastify';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { assets } from '../db/schema';
-import { drawThumbnails } from '../jobs/draw-ahead';
+import { drawAhead } from '../jobs/draw-ahead';
 import { writeWhole } from '../lib/files';
-import { assetFile } from '../services/asset-pictures';
+import { assetFile, drawingDone } from '../services/asset-pictures';
 import { seedAssets } from '../services/assets';
 import { startTestServer, type TestServer } from '../testing/test-server';
 
 vi.mock('@junk-journal/catalogue/art', async (original) => {
-  const art = await original<typeof import('@junk-journal/catalogue/art')>();
+  const art = await original();
   return { ...art, drawAsset: vi.fn(art.drawAsset) };
 });
 
@@ -95,10 +97,14 @@ test('makes the thumbnail of an added picture, and finds none for an unknown id'
   expect((await sharp((await picture(id, 'thumb')).rawPayload).metadata()).width).toBe(THUMB_SIDE);
 });
 
-test('drawing ahead fills the cache until it is stopped', async () => {
-  const { dataDir } = server.app.settings;
-  const ids = BUILT_IN_ASSETS.slice(1, 4).map(({ id }) => id);
-  await drawThumbnails(dataDir, ids.slice(0, 2), new AbortController().signal);
-  await drawThumbnails(dataDir, ids, AbortSignal.abort());
-  expect(ids.map((id) => existsSync(assetFile(dataDir, id, 'thumb')))).toEqual([true, true, false]);
+test('a listening server draws thumbnails ahead, and stops when it closes', async () => {
+  const dataDir = join(server.app.settings.dataDir, 'ahead');
+  const isDrawn = ({ id }) => existsSync(assetFile(dataDir, id, 'thumb'));
+  const app = Fastify().decorate('settings', { dataDir });
+  await app.register(async (api) => drawAhead(api));
+  await app.listen({ host: '127.0.0.1', port: 0 });
+  await vi.waitUntil(() => isDrawn(BUILT_IN_ASSETS[1]), { timeout: 60_000 });
+  await app.close();
+  await drawingDone();
+  expect([BUILT_IN_ASSETS[0], BUILT_IN_ASSETS.at(-1)].map(isDrawn)).toEqual([true, false]);
 });

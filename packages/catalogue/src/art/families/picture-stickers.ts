@@ -17,7 +17,7 @@ const SHELVES: [subgroups: RegExp, CategoryId, tags: string][] = [
   [/^plant-/, 'botanicals', 'plant nature garden'],
   [/^animal-/, 'animals', 'animal nature'],
   [/^(food-|drink|dishware)/, 'food', 'food kitchen'],
-  [/^(place-|transport-|hotel)/, 'travel', 'travel holiday'],
+  [/^(place-|transport-(ground|water|air)|hotel)/, 'travel', 'travel holiday'],
   [/^sky-weather/, 'sky', 'weather'],
   [/^(event|award-medal|sport|game|arts-crafts|music|musical-instrument)$/, 'hobbies', 'hobby'],
   [
@@ -33,7 +33,7 @@ const SHELVES: [subgroups: RegExp, CategoryId, tags: string][] = [
 ];
 
 const LEFT_OUT =
-  /oclock|thirty|pistol|dagger|sword|bomb|kitchen-knife|bow-and-arrow|^axe|toilet|plunger|briefs|razor|mouse-trap|cockroach|love-hotel|japan|microbe|moon-face/;
+  /oclock|thirty|pistol|dagger|sword|bomb|kitchen-knife|bow-and-arrow|^axe|toilet|plunger|briefs|razor|mouse-trap|cockroach|love-hotel|japan|microbe|moon-face|elevator|roll-of-paper|^hole|stop-sign|oil-drum|military|^fog$|pig-nose/;
 
 const { subgroups } = packageJson<{ subgroups: Record<string, string> }>('emojibase-data/meta/groups.json');
 const iconNames = packageJson<Record<string, string>>('@iconify-json/noto/chars.json');
