@@ -2,3 +2,4 @@ export * from './categories';
 export * from './credits';
 export * from './search';
 export * from './starter';
+export * from './templates';

@@ -16,3 +16,4 @@ export * from './page';
 export * from './payloads';
 export * from './subscription';
 export * from './sync';
+export * from './template';

@@ -44,22 +44,39 @@ const fontSchema = z.enum(FONTS);
 /** The size at scale 1, in page units. The element's x and y are this box's centre. */
 const boxSchema = z.object({ width: lengthSchema, height: lengthSchema });
 
+export const DATE_FIELD_FORMATS = [
+  'date',
+  'short-date',
+  'day-month',
+  'day',
+  'weekday',
+  'short-weekday',
+  'week',
+  'week-range',
+  'month',
+  'month-year',
+  'year',
+] as const;
+
 export const dateFieldSchema = z.object({
-  format: z.enum([
-    'date',
-    'short-date',
-    'day',
-    'weekday',
-    'short-weekday',
-    'week',
-    'month',
-    'month-year',
-    'year',
-  ]),
-  /** The field shows the day `offset` days after the page's date, or after the start of its week. */
-  from: z.enum(['date', 'week-start']),
+  format: z.enum(DATE_FIELD_FORMATS),
+  /** `offset` counts days from the page's date or from the start of its week, or months from its month. */
+  from: z.enum(['date', 'week-start', 'month']),
   offset: z.int().min(-366).max(366),
 });
+
+/** The ways in which a grid's cells follow the page's date. */
+export const CALENDAR_LAYOUTS = [
+  'month',
+  'month-days',
+  'month-weekdays',
+  'days-across',
+  'days-down',
+  'weekdays',
+  'weekday-initials',
+  'year-days',
+  'month-initials',
+] as const;
 
 export const textPayloadSchema = boxSchema.extend({
   text: z.string().max(LIMITS.textLength, `A text holds up to ${LIMITS.textLength} characters`),
@@ -103,7 +120,9 @@ export const gridSchema = z.object({
     .object({ font: fontSchema, size: z.number().min(4).max(200), colour: colourSchema, corner: z.boolean() })
     .optional(),
   /** Lays the cells out again whenever a template that holds this element is used. */
-  calendar: z.string().max(40).optional(),
+  calendar: z.enum(CALENDAR_LAYOUTS).optional(),
+  /** Lays out a later month than the page's own. */
+  monthsAhead: z.int().min(0).max(24).optional(),
 });
 
 export const shapePayloadSchema = boxSchema.extend({
@@ -133,6 +152,7 @@ export type FontName = (typeof FONTS)[number];
 export type Brush = (typeof BRUSHES)[number];
 export type PictureEdge = (typeof PICTURE_EDGES)[number];
 export type ShapeType = (typeof SHAPE_TYPES)[number];
+export type CalendarLayout = (typeof CALENDAR_LAYOUTS)[number];
 export type DateField = z.infer<typeof dateFieldSchema>;
 export type Grid = z.infer<typeof gridSchema>;
 export type StrokePoint = z.infer<typeof pointSchema>;

@@ -16,6 +16,7 @@ const DATE_STYLES = {
   'narrow-weekday': { weekday: 'narrow' },
   month: { month: 'long' },
   'short-month': { month: 'short' },
+  'narrow-month': { month: 'narrow' },
   'month-year': { month: 'long', year: 'numeric' },
   year: { year: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -18,3 +18,5 @@ export * from './limit-check';
 export * from './page-operations';
 export * from './reminder-plan';
 export * from './library';
+export * from './template-copy';
+export * from './template-dating';
