@@ -62,6 +62,10 @@ export function travel(direction: Direction): Promise<void> {
     const inverse = await deviceStore().undo(step);
     if (inverse.length === 0) notify('That has since been changed on another device, so it stays.');
     histories.set(pageId, travelled(historyOf(pageId), direction, step, inverse.length ? inverse : null));
+    const present = new Set(pageElements().map(({ id }) => id));
+    const { selectedIds } = useEditor.getState();
+    if (!selectedIds.every((id) => present.has(id)))
+      useEditor.setState({ selectedIds: selectedIds.filter((id) => present.has(id)) });
     showHistory();
   }).catch(notifyError);
 }

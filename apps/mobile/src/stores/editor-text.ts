@@ -36,7 +36,7 @@ const isBlank = ({ payload }: TextElement) => !payload.text.trim() && !payload.p
 function editBetween(before: TextElement | null, after: TextElement | null): Edit[] {
   if (!before) return after ? [adding('element', after)] : [];
   if (!after) return [removing('element', before)];
-  return dequal(before, after) ? [] : [changing('element', before, after)];
+  return dequal(before, { ...after, writeId: before.writeId }) ? [] : [changing('element', before, after)];
 }
 
 function save(session: Typing, text: TextElement): void {
@@ -58,7 +58,10 @@ export function saveTyping(): void {
 }
 
 async function fitted(text: TextElement, isNew: boolean): Promise<TextElement> {
-  return resizedText(text, await measureText(text.payload), isNew);
+  const { width, height } = await measureText(text.payload);
+  // The room that a template leaves for an answer stays, so that all of it can still be tapped.
+  const least = text.payload.prompt && !text.payload.hugsText ? text.payload.height : 0;
+  return resizedText(text, { width, height: Math.max(height, least) }, isNew);
 }
 
 function showDraft(draft: TextElement): void {

@@ -24,7 +24,7 @@ export interface Preview {
 }
 
 /** The widths in pixels that previews are painted at, so that views of similar sizes share one. */
-const PREVIEW_WIDTHS = [180, 360, 780, 1170] as const;
+export const PREVIEW_WIDTHS = [180, 360, 780, 1170] as const;
 
 export const previewWidthFor = (points: number): number =>
   PREVIEW_WIDTHS.find((width) => width >= points * PixelRatio.get() * 0.9) ?? Math.max(...PREVIEW_WIDTHS);

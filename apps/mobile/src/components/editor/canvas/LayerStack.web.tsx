@@ -49,7 +49,7 @@ export function LayerStack({ ref, scene, background, brush, live }: LayerStackPr
 
   const size = scaleSize(PAGE_BOX, viewScale);
   return (
-    <PageSpace view={live.view} viewScale={SPACE_SCALE} style={styles.untouchable}>
+    <PageSpace view={live.view} viewScale={SPACE_SCALE} pointerEvents="none">
       <View
         testID="page-layers"
         style={[styles.layers, size, { transform: [{ scale: SPACE_SCALE / viewScale }] }]}
@@ -84,7 +84,6 @@ export function LayerStack({ ref, scene, background, brush, live }: LayerStackPr
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
   layers: { position: 'absolute', overflow: 'hidden', transformOrigin: 'top left' },
   clipping: { overflow: 'hidden' },
 });

@@ -12,9 +12,9 @@ interface MovingLayerProps {
 
 /** A layer inside a Skia canvas that is set to page units. */
 export function MovingLayer({ layer, placements }: MovingLayerProps) {
-  const anchor = useMemo(() => anchorOf(layer), [layer]);
+  const anchor = useMemo(() => anchorOf(layer, placements), [layer, placements]);
   const transform = useDerivedValue(() => {
-    const { x, y, radians, scaleX, scaleY } = layerMotion(anchor, placements);
+    const { x, y, radians, scaleX, scaleY } = layerMotion(anchor);
     return [{ translateX: x }, { translateY: y }, { rotate: radians }, { scaleX }, { scaleY }];
   });
   const { region, body, tint } = layer.flat;

@@ -12,9 +12,9 @@ interface MovingLayerProps {
 }
 
 export const MovingLayer = memo(function MovingLayer({ layer, viewScale, placements }: MovingLayerProps) {
-  const anchor = useMemo(() => anchorOf(layer), [layer]);
+  const anchor = useMemo(() => anchorOf(layer, placements), [layer, placements]);
   const motion = useAnimatedStyle(() => {
-    const { x, y, radians, scaleX, scaleY } = layerMotion(anchor, placements);
+    const { x, y, radians, scaleX, scaleY } = layerMotion(anchor);
     const shift = [{ translateX: x * viewScale }, { translateY: y * viewScale }];
     return { transform: [...shift, { rotate: `${radians}rad` }, { scaleX }, { scaleY }] };
   });

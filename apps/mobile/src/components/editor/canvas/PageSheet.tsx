@@ -3,12 +3,13 @@ import type { Page } from '@junk-journal/records';
 import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { PageThumbnail, Paper } from '@/components/page-view';
+import { Paper } from '@/components/page-view';
 import { paperOf, useEditor } from '@/stores/editor';
 import { shadow } from '@/theme';
 import type { CanvasDisplay } from './canvas-display';
 import { LayerStack } from './LayerStack';
 import { PageSpace } from './PageSpace';
+import { StoredPicture } from './StoredPicture';
 
 interface PageSheetProps {
   page: Page;
@@ -29,7 +30,7 @@ export function PageSheet({ page, display: { live, scene: painter, traces }, res
     <>
       <PageSpace testID="page-canvas" view={live.view} viewScale={restingScale} style={styles.sheet}>
         <Paper background={background} width={width} />
-        {!scene && <PageThumbnail storedOnly holder={page} width={width} style={styles.stored} />}
+        <StoredPicture pageId={page.id} width={width} />
       </PageSpace>
       {scene && (
         <LayerStack ref={traces.stack} scene={scene} background={background} brush={brush} live={live} />
@@ -38,4 +39,4 @@ export function PageSheet({ page, display: { live, scene: painter, traces }, res
   );
 }
 
-const styles = StyleSheet.create({ sheet: { boxShadow: shadow.page }, stored: { position: 'absolute' } });
+const styles = StyleSheet.create({ sheet: { boxShadow: shadow.page } });

@@ -1,5 +1,5 @@
 import { withEdits } from '@junk-journal/canvas';
-import { StyleSheet } from 'react-native';
+
 import { useStore } from 'zustand';
 import { useJournalFonts } from '@/lib/fonts';
 import { useEditor, usePageElements } from '@/stores/editor';
@@ -21,10 +21,8 @@ export function TypingLayer({ display }: TypingLayerProps) {
   const text = draft ? withEdits([draft], previewed ?? []).find(({ id }) => id === draft.id) : leftOut;
   if (text?.kind !== 'text') return null;
   return (
-    <PageSpace view={display.live.view} viewScale={1} style={styles.layer}>
+    <PageSpace view={display.live.view} viewScale={1} pointerEvents="box-none">
       <TextEntry key={`${text.id} ${draft !== null}`} text={text} isOpen={draft !== null} />
     </PageSpace>
   );
 }
-
-const styles = StyleSheet.create({ layer: { pointerEvents: 'box-none' } });

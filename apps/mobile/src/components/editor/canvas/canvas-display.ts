@@ -45,9 +45,10 @@ export class CanvasDisplay {
   private keyboardHeight = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isFrozen = false;
+  private deferredResize: (() => void) | undefined;
 
   constructor(
-    private readonly pageId: string,
+    readonly pageId: string,
     size: Size,
   ) {
     this.view = restingView(size);
@@ -62,6 +63,8 @@ export class CanvasDisplay {
 
   /** The page keeps its size while a keyboard takes part of the canvas, and moves to keep the typing in view. */
   resize(size: Size, keyboardHeight: number): void {
+    this.deferredResize = this.isFrozen ? () => this.resize(size, keyboardHeight) : undefined;
+    if (this.isFrozen) return;
     const isTyping = useEditor.getState().draft !== null;
     const rest = isTyping && size.width === this.desk.width ? this.desk.rest : restingView(size);
     const covered = isTyping ? keyboardHeight + STYLE_ROW_HEIGHT : PANEL_HEIGHT;
@@ -93,23 +96,21 @@ export class CanvasDisplay {
     this.isFrozen = false;
     this.live.guides.set(NO_GUIDES);
     this.live.box.set(null);
-    if (delayMs > 0) this.refreshAfter(delayMs);
+    if (this.deferredResize) this.deferredResize();
+    else if (delayMs > 0) this.refreshAfter(delayMs);
     else this.refresh();
   }
 
   /** Brings all that is shown level with the editor's store. */
   refresh(): void {
-    const { pageId, selectedIds, draft } = useEditor.getState();
+    const { pageId, draft } = useEditor.getState();
     if (this.isFrozen || pageId !== this.pageId || !deviceStore().snapshot.elements.has(pageId)) return;
     if (draft) {
       const bottom = this.desk.height - this.keyboardHeight - STYLE_ROW_HEIGHT;
       this.glideTo(revealing(this.view, this.desk, pageBounds(draft), bottom));
     }
     const elements = shownElements();
-    const selected = draft ? [draft] : elements.filter(({ id }) => selectedIds.includes(id));
-    const free = selected.filter(({ locked }) => !locked);
-    this.show(elements, free, false);
-    this.showFrame(free.length > 0 ? free : selected, free.length > 0 && !draft);
+    this.show(elements, this.showSelection(elements), false);
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.scene.tidy(), TIDY_AFTER_MS);
 
@@ -138,6 +139,15 @@ export class CanvasDisplay {
     this.placeLifted(elements, lifted);
   }
 
+  /** Frames the selection, and gives the part of it that is free to move. */
+  showSelection(elements: readonly PageElement[]): PageElement[] {
+    const { selectedIds, draft } = useEditor.getState();
+    const selected = draft ? [draft] : elements.filter(({ id }) => selectedIds.includes(id));
+    const free = selected.filter(({ locked }) => !locked);
+    this.showFrame(free.length > 0 ? free : selected, free.length > 0 && !draft);
+    return free;
+  }
+
   showFrame(elements: readonly PageElement[], handles: boolean): void {
     this.live.frame.set(elements.length > 0 ? frameAround(elements) : null);
     const locked = !useEditor.getState().draft && elements.some((element) => element.locked);
@@ -146,6 +156,7 @@ export class CanvasDisplay {
 
   close(): void {
     clearTimeout(this.timer);
+    this.isFrozen = false;
     this.scene.close();
   }
 

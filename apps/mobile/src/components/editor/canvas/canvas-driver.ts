@@ -25,7 +25,15 @@ import { haptics } from '@/lib/haptics';
 import { newId } from '@/lib/ids';
 import { pictureAlphaAt } from '@/lib/pictures';
 import { deviceStore } from '@/stores/account';
-import { elementById, finishText, pageElements, perform, useEditor, type EditorState } from '@/stores/editor';
+import {
+  elementById,
+  finishText,
+  hasRoomFor,
+  pageElements,
+  perform,
+  useEditor,
+  type EditorState,
+} from '@/stores/editor';
 import type { CanvasDisplay } from './canvas-display';
 import { place, selectWithin, stretching, tap } from './outcomes';
 
@@ -78,7 +86,7 @@ export class CanvasDriver {
     display.refresh();
     return () => {
       for (const stop of stops) stop();
-      this.session?.releasePreviews();
+      this.letGo();
       display.close();
     };
   }
@@ -107,7 +115,7 @@ export class CanvasDriver {
       session.stage,
     );
     this.gesture = gesture;
-    if (outcome) this.save(outcome, session);
+    if (outcome && useEditor.getState().pageId === this.display.pageId) this.save(outcome, session);
     if (gesture.phase === 'idle') return this.end();
     if (gesture !== previous) this.preview(previous, gesture, session);
     const grip = 'grip' in gesture ? gesture.grip : null;
@@ -115,7 +123,7 @@ export class CanvasDriver {
     if (grip !== hadGrip || report.phase !== 'move') this.display.live.grip.set(grip);
   }
 
-  /** Saves the gesture in hand as if the fingers had lifted, for when the app leaves the screen. */
+  /** Saves the gesture in hand as if the fingers had lifted, for when the app or the page leaves the screen. */
   letGo(): void {
     if (this.gesture.phase === 'pressing') this.take({ phase: 'cancel', changed: [] });
     else this.take({ phase: 'up', changed: this.contacts });
@@ -194,10 +202,13 @@ export class CanvasDriver {
         display.view = gesture.view;
         if (!isNew) return;
         display.live.box.set(null);
+        display.showSelection(stage.elements);
         return display.traces.end(false, display.view);
       case 'tracing':
-        if (tool === 'erase') display.traces.rub({ points: gesture.points, width: eraserSize });
-        else display.traces.draw(gesture.points, ink, stage.view);
+        if (tool === 'erase') return display.traces.rub({ points: gesture.points, width: eraserSize });
+        // A full page says so before the line is drawn, not after.
+        if (isNew && !inkToJoin(stage.elements, this.lastInkId, ink) && !hasRoomFor(1)) return this.end();
+        return display.traces.draw(gesture.points, ink, stage.view);
     }
   }
 

@@ -8,18 +8,23 @@ export interface LayerAnchor {
   id: string;
   painted: Placement;
   centre: Point;
+  placements: Live['placements'];
 }
 
-export function anchorOf({ elements: [first], lifted, flat }: Layer): LayerAnchor | null {
+/** Null for a layer at rest, which then takes no part in a gesture. */
+export function anchorOf(
+  { elements: [first], lifted, flat }: Layer,
+  placements: Live['placements'],
+): LayerAnchor | null {
   return lifted && first
-    ? { id: first.id, painted: placementOf(first), centre: boxCentre(flat.region) }
+    ? { id: first.id, painted: placementOf(first), centre: boxCentre(flat.region), placements }
     : null;
 }
 
 /** How a layer must move, about its centre, from where it was painted to where its elements are now. */
-export function layerMotion(anchor: LayerAnchor | null, placements: Live['placements']) {
+export function layerMotion(anchor: LayerAnchor | null) {
   'worklet';
-  const now = anchor && placements.get()[anchor.id];
+  const now = anchor?.placements.get()[anchor.id];
   if (!anchor || !now) return { x: 0, y: 0, radians: 0, scaleX: 1, scaleY: 1 };
   const { painted, centre } = anchor;
   const moved = localToPage(now, pageToLocal(painted, centre));

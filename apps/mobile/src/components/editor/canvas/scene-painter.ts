@@ -133,6 +133,8 @@ export class ScenePainter {
   private async build(wanted: Wanted, isTidying: boolean, signal: AbortSignal): Promise<Scene> {
     const { elements, background, sharp, typedId, traceCount } = wanted;
     const before = this.shown.getState();
+    // The first scene gives way often, so that the stored picture that stands in for it gets on screen.
+    const urgent = !isTidying && before !== null;
     const layerOf = async (run: Run, region: Box, pixelScale: number, paper?: Background): Promise<Layer> => {
       const kept = this.made.find(
         (layer) =>
@@ -144,7 +146,7 @@ export class ScenePainter {
       );
       if (kept) return kept.lifted === run.lifted ? kept : { ...kept, lifted: run.lifted };
       const request = { elements: run.elements, region, pixelScale, background: paper };
-      const flat = await flatten({ ...request, guides: true, urgent: !isTidying, signal });
+      const flat = await flatten({ ...request, guides: true, urgent, signal });
       if (signal.aborted) {
         flat.dispose();
         throw new Error('The scene is no longer wanted');
