@@ -1,15 +1,11 @@
-import type { IndexEntity, IndexRecord, PageElement, PullReply } from '@junk-journal/records';
+import type { IndexEntity, PageElement, PullReply } from '@junk-journal/records';
 import { byStacking } from '@junk-journal/rules';
+import { indexWrites, readIndex } from './index-bundles';
 import { readPosition, writePosition } from './meta';
 import { FOLDERS, jsonWrite, readJson, type KeyValueStorage, type Write } from './storage';
 import { holderOf, TablesDraft, tablesFrom, type Tables, type View } from './view';
 
 export type PulledPage = Omit<PullReply, 'user'>;
-
-interface IndexRow {
-  entity: IndexEntity;
-  record: IndexRecord;
-}
 
 /** The rows that the server has sent. Only the index and the loaded holders are in memory. */
 export class ConfirmedRows implements View {
@@ -24,12 +20,9 @@ export class ConfirmedRows implements View {
   async catchUp(): Promise<void> {
     const { cursor, seen } = await readPosition(this.storage);
     if (cursor === this.cursor) return;
-    const rows = [...(await readJson<IndexRow>(this.storage, FOLDERS.index)).values()];
+    const tables = await readIndex(this.storage);
     for (const holderId of [...this.elements.keys()]) await this.load(holderId);
-    this.tables = tablesFrom(
-      (entity) =>
-        new Map(rows.filter((row) => row.entity === entity).map(({ record }) => [record.id, record])),
-    );
+    this.tables = tables;
     this.cursor = cursor;
     this.seen = seen;
   }
@@ -48,6 +41,7 @@ export class ConfirmedRows implements View {
     if (cursor === this.cursor && rows.length + gone.length === 0) return;
     const draft = new TablesDraft(this.tables);
     const writes: Write[] = [];
+    const changed: { entity: IndexEntity; id: string }[] = [];
     const arrivals = new Map<string, Map<string, PageElement | undefined>>();
     const arrive = (holderId: string, id: string, element?: PageElement) => {
       writes.push(jsonWrite(FOLDERS.elementsOf(holderId), id, element));
@@ -62,7 +56,7 @@ export class ConfirmedRows implements View {
       }
       if (holderOf(this.tables, id)) for (const element of await this.read(id)) arrive(id, element.id);
       draft.set(entity, id, undefined);
-      writes.push(jsonWrite(FOLDERS.index, id, undefined));
+      changed.push({ entity, id });
     }
     for (const row of rows) {
       if (row.entity === 'element') {
@@ -70,10 +64,10 @@ export class ConfirmedRows implements View {
         continue;
       }
       draft.set(row.entity, row.record.id, row.record);
-      writes.push(jsonWrite(FOLDERS.index, row.record.id, row));
+      changed.push({ entity: row.entity, id: row.record.id });
     }
 
-    await this.storage.write(writes);
+    await this.storage.write([...writes, ...indexWrites(draft.tables, changed)]);
     const seen = more ? this.seen : cursor;
     await writePosition(this.storage, { cursor, seen });
     this.seen = seen;

@@ -53,16 +53,18 @@ export function MiniMonth({ days, month, width, onPress }: MiniMonthProps) {
         {formatDate(month, 'short-month')}
       </Text>
       <Svg width={width} height={(width * MOST_WEEKS) / 7} viewBox={`0 0 7 ${MOST_WEEKS}`}>
-        {Object.entries(YEAR_MARKS).map(([mark, { colour, opacity, size }]) => (
-          <Path
-            key={mark}
-            d={dots[mark as Mark].join('')}
-            stroke={palette[colour]}
-            strokeOpacity={opacity}
-            strokeWidth={size}
-            strokeLinecap="round"
-          />
-        ))}
+        {Object.entries(YEAR_MARKS)
+          .filter(([mark]) => dots[mark as Mark].length > 0)
+          .map(([mark, { colour, opacity, size }]) => (
+            <Path
+              key={mark}
+              d={dots[mark as Mark].join('')}
+              stroke={palette[colour]}
+              strokeOpacity={opacity}
+              strokeWidth={size}
+              strokeLinecap="round"
+            />
+          ))}
       </Svg>
     </Touchable>
   );

@@ -1,7 +1,8 @@
 import type { Page } from '@junk-journal/records';
 import { dayPagesOf } from '@junk-journal/rules';
-import { useMemo } from 'react';
-import { accountId, useJournals } from '@/stores/account';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { accountId, deviceStore, useJournals } from '@/stores/account';
 import { useVisitedDates } from '@/stores/streak';
 import { useToday } from '@/stores/today';
 
@@ -20,10 +21,19 @@ export function dayState({ pages, visited, today }: Days, date: string): DayStat
   return page ? 'started' : 'empty';
 }
 
+/** The tab stays mounted under the editor, where every stroke changes the table. */
+function usePagesWhileFocused(): ReadonlyMap<string, Page> {
+  const isFocused = useIsFocused();
+  const latest = useJournals(({ tables }) => (isFocused ? tables.page : undefined));
+  const [shown, setShown] = useState(() => deviceStore().snapshot.tables.page);
+  if (latest && latest !== shown) setShown(latest);
+  return latest ?? shown;
+}
+
 export function useDays(): Days {
   const today = useToday();
   const visited = useVisitedDates();
-  const table = useJournals((snapshot) => snapshot.tables.page);
+  const table = usePagesWhileFocused();
   const pages = useMemo(() => dayPagesOf(accountId(), table.values()), [table]);
   return useMemo(() => ({ today, pages, visited }), [today, pages, visited]);
 }
