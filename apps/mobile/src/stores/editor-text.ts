@@ -85,6 +85,11 @@ async function refit(session: Typing, text: TextElement, step: Edit[]): Promise<
   step.splice(0, 1, ...editBetween(session.original, session.saved));
 }
 
+/** The next new text starts in this style. */
+export function rememberTextStyle({ font, size, colour, align, backing }: TextStyle): void {
+  writeNote(STYLE_NOTE, { font, size, colour, align, backing } satisfies TextStyle);
+}
+
 /** Ends the typing as one step of undo. A text left blank is removed, unless it has a prompt to show. */
 export function finishText(): void {
   const { draft } = useEditor.getState();
@@ -97,10 +102,7 @@ export function finishText(): void {
   const step = editBetween(session.original, kept);
   if (step.length > 0) recordStep(draft.pageId, step);
   if (kept && step.length > 0) refit(session, kept, step).catch(reportError);
-  if (kept && !session.original) {
-    const { font, size, colour, align, backing } = kept.payload;
-    writeNote(STYLE_NOTE, { font, size, colour, align, backing } satisfies TextStyle);
-  }
+  if (kept && !session.original) rememberTextStyle(kept.payload);
   useEditor.setState({
     draft: null,
     editingTextId: null,

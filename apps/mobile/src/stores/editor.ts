@@ -15,4 +15,12 @@ export {
   type EditorState,
   type EditorTool,
 } from './editor-state';
-export { editText, finishText, restyling, saveTyping, startText, typeText } from './editor-text';
+export {
+  editText,
+  finishText,
+  rememberTextStyle,
+  restyling,
+  saveTyping,
+  startText,
+  typeText,
+} from './editor-text';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Segments, Sheet } from '@/components/ui';
+import { space } from '@/theme';
 import { COLOUR_PALETTES, coloursIn, PALETTE_NAMES } from './colour-palettes';
 import { ColourMixer } from './ColourMixer';
 import { recentColours } from './recent-colours';
@@ -44,4 +45,4 @@ export function ColourSheet({ title, value, onChange, onPreview, onClose }: Colo
   );
 }
 
-const styles = StyleSheet.create({ palettes: { alignSelf: 'center', maxWidth: '100%' } });
+const styles = StyleSheet.create({ palettes: { marginHorizontal: -space.sm } });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { space } from '@/theme';
+import { PALETTE_LENGTH } from './colour-palettes';
 import { Swatch } from './Swatch';
 
 interface SwatchGroupProps {
@@ -21,7 +22,9 @@ export function SwatchGroup({ label, titled, colours, value, onChange }: SwatchG
       )}
       <View role="radiogroup" aria-label={label} style={styles.swatches}>
         {colours.map((colour) => (
-          <Swatch key={colour} colour={colour} chosen={colour === value} onPress={() => onChange(colour)} />
+          <View key={colour} style={styles.cell}>
+            <Swatch colour={colour} chosen={colour === value} onPress={() => onChange(colour)} />
+          </View>
         ))}
       </View>
     </>
@@ -29,6 +32,7 @@ export function SwatchGroup({ label, titled, colours, value, onChange }: SwatchG
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: space.sm, marginLeft: space.xs },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  title: { marginTop: space.sm, marginLeft: space.sm },
+  swatches: { flexDirection: 'row' },
+  cell: { width: `${100 / PALETTE_LENGTH}%`, alignItems: 'center' },
 });

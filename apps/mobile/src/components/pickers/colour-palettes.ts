@@ -47,6 +47,8 @@ export const COLOUR_PALETTES = {
   },
 } as const;
 
+export const PALETTE_LENGTH = 7;
+
 export type PaletteName = keyof typeof COLOUR_PALETTES;
 
 export const PALETTE_NAMES = Object.keys(COLOUR_PALETTES) as PaletteName[];

@@ -1,11 +1,11 @@
 import { readNote, writeNote } from '@/stores/account';
+import { PALETTE_LENGTH } from './colour-palettes';
 
 const NOTE = 'recent-colours';
-const KEPT = 7;
 
 /** Latest first. */
 export const recentColours = (): string[] => readNote<string[]>(NOTE) ?? [];
 
 export function rememberColour(colour: string): void {
-  writeNote(NOTE, [...new Set([colour, ...recentColours()])].slice(0, KEPT));
+  writeNote(NOTE, [...new Set([colour, ...recentColours()])].slice(0, PALETTE_LENGTH));
 }

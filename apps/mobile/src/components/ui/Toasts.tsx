@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { ToastBar } from './ToastBar';
@@ -8,9 +9,19 @@ const CONFIG: ToastConfig = {
   success: (toast) => <ToastBar {...toast} />,
 };
 
-// Clear of the tab bar and the editor's tools.
-const CLEARANCE = 76;
+const TAB_BAR_CLEARANCE = 76;
+const HEADER_CLEARANCE = 56;
 
 export function Toasts() {
-  return <Toast config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + CLEARANCE} />;
+  const { top, bottom } = useSafeAreaInsets();
+  // The foot of the editor is all tools.
+  const position = usePathname().startsWith('/page/') ? 'top' : 'bottom';
+  return (
+    <Toast
+      config={CONFIG}
+      position={position}
+      topOffset={top + HEADER_CLEARANCE}
+      bottomOffset={bottom + TAB_BAR_CLEARANCE}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AssetBrowser } from '@/components/assets/AssetBrowser';
 import { addPhotoFiles, addPhotos } from '@/components/photos/add-photos';
@@ -16,6 +17,8 @@ type DockSheet = 'stickers' | 'shapes' | 'images' | 'photos' | 'layers';
 const isAtWork = ({ tool, selectedIds, selectingSeveral }: EditorState) =>
   tool !== 'select' || selectedIds.length > 0 || selectingSeveral;
 
+const takeHandedFiles = () => watchHandedFiles(addPhotoFiles);
+
 /** The toolbar, and above it the tray for the selection or the tool in hand. */
 export function EditorDock() {
   const isDrawing = useEditor(({ tool }) => tool !== 'select');
@@ -25,7 +28,7 @@ export function EditorDock() {
   const close = () => setSheet(undefined);
 
   useEffect(() => useEditor.subscribe((editor) => isAtWork(editor) && setPapering(false)), []);
-  useEffect(() => watchHandedFiles(addPhotoFiles), []);
+  useFocusEffect(takeHandedFiles);
 
   function open(next: DockSheet): void {
     finishText();

@@ -5,7 +5,7 @@ import { SampleChoice } from '@/components/pickers/SampleChoice';
 import { Text } from '@/components/ui';
 import { useJournalFonts } from '@/lib/fonts';
 import { space } from '@/theme';
-import { ScrollRow } from '../ScrollRow';
+import { ScrollRow, shareAlong } from '@/components/pickers/ScrollRow';
 
 interface FontChoiceProps {
   value: FontName;
@@ -29,7 +29,7 @@ export function FontChoice({ value, onChange }: FontChoiceProps) {
     ),
   }));
   return (
-    <ScrollRow>
+    <ScrollRow startAt={shareAlong(FONTS, value)}>
       <SampleChoice label="Font" options={options} value={value} onChange={onChange} />
     </ScrollRow>
   );

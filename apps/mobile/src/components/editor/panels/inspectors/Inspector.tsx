@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TOOL_HEIGHT, ToolButton, type ToolButtonProps } from '@/components/pickers/ToolButton';
+import { preview } from '@/stores/editor';
 import { radius, shadow, space, themedStyles } from '@/theme';
 import { useRoomForRows } from '../dock-layout';
-import { ScrollRow } from '../ScrollRow';
+import { ScrollRow } from '@/components/pickers/ScrollRow';
 
 /** A button that opens its control above the row, or else acts at once. */
 export interface Property extends ToolButtonProps {
@@ -30,6 +31,9 @@ export function Inspector({ label, properties, extras, base, pinned, opened }: I
   const shown = properties.filter((property) => property !== false);
   const control = shown.find((property) => property.label === openLabel)?.control;
   const isStacked = hasRoom && base !== undefined && shown.length > 0;
+
+  // A control that is closed under the finger never settles.
+  useEffect(() => () => preview(null), [openLabel]);
 
   const buttons = (
     <>
@@ -73,7 +77,7 @@ export function Inspector({ label, properties, extras, base, pinned, opened }: I
 const useStyles = themedStyles((palette) => ({
   card: {
     width: '100%',
-    maxWidth: 860,
+    maxWidth: 1040,
     borderRadius: radius.dialog,
     borderWidth: 1,
     borderColor: palette.border,
@@ -81,7 +85,7 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: shadow.card,
     overflow: 'hidden',
   },
-  control: { minHeight: TOOL_HEIGHT + space.xs, justifyContent: 'center', paddingHorizontal: space.sm },
+  control: { minHeight: TOOL_HEIGHT + space.xs, justifyContent: 'center', paddingHorizontal: space.md },
   row: { flexDirection: 'row', padding: 2 },
   ruled: { borderBottomWidth: 1, borderColor: palette.border },
   pinned: { borderLeftWidth: 1, borderColor: palette.border },

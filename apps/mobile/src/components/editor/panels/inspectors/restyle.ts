@@ -2,7 +2,7 @@ import type { ElementKind, ElementOf, PageElement } from '@junk-journal/records'
 import { changing, type Edit } from '@junk-journal/rules';
 import { dequal } from 'dequal/lite';
 import { notifyError } from '@/components/ui';
-import { perform, preview, restyling, selectedElements } from '@/stores/editor';
+import { perform, preview, rememberTextStyle, restyling, selectedElements } from '@/stores/editor';
 
 type PayloadOf<Kind extends ElementKind> = ElementOf<Kind>['payload'];
 
@@ -11,6 +11,12 @@ async function restyled(element: PageElement, fields: object): Promise<Edit[]> {
   if (dequal(payload, element.payload)) return [];
   if (element.kind === 'text') return [await restyling(element, fields)];
   return [changing('element', element, { payload } as Partial<PageElement>)];
+}
+
+function settle(edits: Edit[]): void {
+  perform(edits);
+  const [first] = selectedElements();
+  if (edits.length > 0 && first?.kind === 'text') rememberTextStyle(first.payload);
 }
 
 /** A control's handlers for the selected elements of a kind: it previews as it moves, then makes one step of undo. */
@@ -30,5 +36,5 @@ export function restyle<Kind extends ElementKind, Value>(
       .then((edits) => show(edits.flat()))
       .catch(notifyError);
   };
-  return { onChange: apply(perform), onPreview: apply(preview) };
+  return { onChange: apply(settle), onPreview: apply(preview) };
 }

@@ -3,7 +3,7 @@ import { shapeName } from '@/components/assets/shape-presets';
 import { ShapePicture } from '@/components/assets/ShapePicture';
 import { SampleChoice } from '@/components/pickers/SampleChoice';
 import { onPaper } from '@/theme';
-import { ScrollRow } from '../ScrollRow';
+import { ScrollRow, shareAlong } from '@/components/pickers/ScrollRow';
 import type { Property } from './Inspector';
 import { colourProperty, sliderProperty } from './properties';
 import { restyle } from './restyle';
@@ -59,7 +59,7 @@ export function shapeProperties(shape: ShapePayload): (Property | false)[] {
       label: 'Type',
       icon: 'shapes-outline',
       control: (
-        <ScrollRow>
+        <ScrollRow startAt={shareAlong<ShapeType>(OUTLINE_TYPES, shape.shapeType)}>
           <SampleChoice<ShapeType>
             label="Type"
             options={TYPE_OPTIONS}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
 import { useSelectedElements } from '@/stores/editor';
 import { themedStyles, space } from '@/theme';
-import { ScrollRow } from '../ScrollRow';
+import { ScrollRow } from '@/components/pickers/ScrollRow';
 import { LAYER_MOVES } from './layer-moves';
 import { placeInWords } from './layer-name';
 
@@ -16,18 +16,25 @@ export function LayerMoves() {
       <Text aria-live="polite" variant="caption" colour="secondaryText" centred tabular>
         {reading ?? 'Choose a layer to move it, or drag its handle to restack.'}
       </Text>
-      <ScrollRow>
-        {LAYER_MOVES.map(({ act, isMirrored, ...button }) => (
-          <View key={button.label} style={isMirrored && styles.mirrored}>
-            <IconButton {...button} disabled={!first} onPress={() => act()} />
-          </View>
-        ))}
-      </ScrollRow>
+      {first && (
+        <ScrollRow>
+          {LAYER_MOVES.map(({ act, isMirrored, ...button }) => (
+            <View key={button.label} style={isMirrored && styles.mirrored}>
+              <IconButton {...button} onPress={() => act()} />
+            </View>
+          ))}
+        </ScrollRow>
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  moves: { padding: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: palette.border },
+  moves: {
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
   mirrored: { transform: [{ scaleX: -1 }] },
 }));

@@ -9,17 +9,17 @@ import { haptics } from '@/lib/haptics';
 import { lockSelection, select, toggleSelected, useEditor } from '@/stores/editor';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { LAYER_MOVES } from './layer-moves';
-import { layerName } from './layer-name';
 
 interface LayerRowProps {
   element: PageElement;
+  name: string;
   paper: string;
 }
 
 export const LAYER_ROW_HEIGHT = 56;
 const ACTIONS = LAYER_MOVES.map(({ label }) => ({ name: label, label }));
 
-export const LayerRow = memo(function LayerRow({ element, paper }: LayerRowProps) {
+export const LayerRow = memo(function LayerRow({ element, name, paper }: LayerRowProps) {
   const styles = useStyles();
   const { id, locked } = element;
   const isSelected = useEditor(({ selectedIds }) => selectedIds.includes(id));
@@ -59,7 +59,7 @@ export const LayerRow = memo(function LayerRow({ element, paper }: LayerRowProps
           style={[styles.preview, { backgroundColor: paper }]}
         />
         <Text numberOfLines={1} maxFontSizeMultiplier={2} style={styles.name}>
-          {layerName(element)}
+          {name}
         </Text>
       </Touchable>
       <IconButton

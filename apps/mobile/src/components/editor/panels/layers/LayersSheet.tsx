@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { EmptyState, IconButton, Overlay } from '@/components/ui';
 import { SheetPanel } from '@/components/ui/SheetPanel';
+import { useCatalogue } from '@/stores/catalogue';
 import {
   setSelectingSeveral,
   stackElementAt,
@@ -11,6 +12,7 @@ import {
   useEditorPage,
   usePageElements,
 } from '@/stores/editor';
+import { layerName } from './layer-name';
 import { LayerMoves } from './LayerMoves';
 import { LAYER_ROW_HEIGHT, LayerRow } from './LayerRow';
 
@@ -25,6 +27,7 @@ export function LayersSheet({ onClose }: LayersSheetProps) {
   const elements = usePageElements();
   const paper = (useEditorPage()?.background ?? DEFAULT_PAPER).colour;
   const selectingSeveral = useEditor((editor) => editor.selectingSeveral);
+  const { catalogue } = useCatalogue();
   const layers = useMemo(() => [...elements].reverse(), [elements]);
   const [firstRow] = useState(() => {
     const selectedRow = layers.findIndex(({ id }) => useEditor.getState().selectedIds.includes(id));
@@ -59,7 +62,9 @@ export function LayersSheet({ onClose }: LayersSheetProps) {
               <ReorderableList
                 data={layers}
                 keyExtractor={({ id }) => id}
-                renderItem={({ item }) => <LayerRow element={item} paper={paper} />}
+                renderItem={({ item }) => (
+                  <LayerRow element={item} name={layerName(item, catalogue.byId)} paper={paper} />
+                )}
                 getItemLayout={(_, index) => ({
                   index,
                   length: LAYER_ROW_HEIGHT,

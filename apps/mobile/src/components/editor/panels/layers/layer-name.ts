@@ -1,8 +1,8 @@
-import { PAGE_SIZE, type PageElement } from '@junk-journal/records';
+import { PAGE_SIZE, type Asset, type PageElement } from '@junk-journal/records';
 import { shapeName } from '@/components/assets/shape-presets';
 import { BRUSH_LABELS } from '../inspectors/brushes';
 
-export function layerName(element: PageElement): string {
+export function layerName(element: PageElement, assets: ReadonlyMap<string, Asset>): string {
   switch (element.kind) {
     case 'text':
       return element.payload.text.trim() || (element.payload.prompt ?? 'Text');
@@ -11,9 +11,12 @@ export function layerName(element: PageElement): string {
     case 'stroke':
       return `${BRUSH_LABELS[element.payload.brush]} drawing`;
     case 'sticker':
-      return 'Sticker';
+      return assets.get(element.payload.assetId ?? '')?.name ?? 'Sticker';
     case 'image':
-      return element.payload.imageKey ? 'Photo' : element.payload.assetId ? 'Picture' : 'Empty photo slot';
+      if (element.payload.imageKey) return 'Photo';
+      return element.payload.assetId
+        ? (assets.get(element.payload.assetId)?.name ?? 'Picture')
+        : 'Empty photo slot';
   }
 }
 
