@@ -33,7 +33,7 @@ const SHELVES = {
   'planner icon': `Heart Star Tick Cross Question Bell Bookmark Bulb Calendar Checklist Clock Flag Gift Pin Pencil
     PaperClip Mail Message Music Target Stopwatch Zap Key Home Diamond Puzzle MagicWand Headphone Phone
     PiggyBank Wallet Basket Pills Tooth HeartBeat`,
-  travel: 'Bus Car Plane Rocket Ship HotAirBalloon Suitcase Map Globe LocationPin Anchor Tree2',
+  travel: 'Bus Car Plane Rocket Ship HotAirBalloon Suitcase Map Globe LocationPin Anchor',
   hobby: 'Balloon Camera Crown Guitar MovieClapper PaintBrush Sofa Tv Trophy Fire Clap',
 };
 

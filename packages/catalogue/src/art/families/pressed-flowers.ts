@@ -28,7 +28,7 @@ const HEADS: [name: string, Bloom, rings: number][] = [
 
 const POSIES: [name: string, PlantName[]][] = [
   ['Meadow', ['wheat', 'cow parsley', 'cornflower', 'poppy', 'daisy']],
-  ['Cottage', ['eucalyptus', 'lavender', 'baby’s breath', 'cosmos']],
+  ['Cottage', ['lavender', 'eucalyptus', 'cosmos', 'baby’s breath']],
   ['Harvest', ['bracken', 'hare’s tail grass', 'honesty', 'coneflower']],
   ['Spring', ['fern', 'mimosa', 'forget-me-not', 'buttercup']],
 ];

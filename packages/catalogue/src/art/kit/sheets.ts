@@ -1,5 +1,5 @@
 import { paper } from './finishes';
-import { cornersOf, torn } from './outlines';
+import { cornersOf, OUTLINES, torn } from './outlines';
 import { COLOURS } from './palette';
 import type { Random } from './random';
 import { clipped, path, type Point } from './svg';
@@ -63,7 +63,7 @@ export function tornSheet(
       tear.depths.map((depth) => depth * share),
       random,
     );
-  return (
-    paper(0.06, random, path(edge(0.55), COLOURS.ivory)) + card(edge(1), ground, age, random, ...printing)
-  );
+  const core = paper(0.06, random, path(edge(0.55), COLOURS.ivory));
+  // A tear that meets a cut side at a sharp angle would wander past it.
+  return clipped(OUTLINES.box(w, h), core, card(edge(1), ground, age, random, ...printing));
 }
