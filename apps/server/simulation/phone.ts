@@ -1,6 +1,6 @@
 import { BackendFailure } from '@junk-journal/backend-client';
 import { memoryShelf, memoryStorage, type FileShelf, type KeyValueStorage } from '@junk-journal/device-store';
-import type { PageElement } from '@junk-journal/records';
+import type { PageElement, PushReply } from '@junk-journal/records';
 import type { Edit } from '@junk-journal/rules';
 import { backendOver, openTestDevice } from '../src/testing/test-device';
 import type { Caller } from '../src/testing/test-server';
@@ -99,6 +99,8 @@ export class Phone {
       if (fate === 'server' || fate === 'unauthorized') throw new BackendFailure(fate);
       const response = await call(...request);
       if (response.statusCode !== 200) world.faults.push(`${request[1]} answered ${response.body}`);
+      const isMerged = request[1] === '/sync' && response.json<PushReply>().refused.length === 0;
+      if (isMerged && fate === 'repeated') world.echoes.push(() => call(...request));
       if (fate === 'slow') await world.meanwhile();
       if (fate === 'unanswered') throw offline();
       return response;

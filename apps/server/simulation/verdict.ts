@@ -52,6 +52,11 @@ async function* faultsOfAccount(world: World, account: Account) {
   }
   yield* faultsOfShape(contents);
 
+  for (const echo of world.echoes) await echo();
+  await newcomer.sync();
+  if (!isDeepStrictEqual(await contentsOf(newcomer.store), contents))
+    yield 'twice: a repeated push changed something';
+
   const shown = await shownMarks(newcomer.store);
   for (const mark of ledger.owed()) {
     const photoKey = /^photo (.*)/.exec(mark)?.[1];

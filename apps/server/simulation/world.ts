@@ -46,6 +46,8 @@ export class World {
   readonly phones = ['A', 'B', 'C'].map((name) => new Phone(name, this));
   readonly accounts: Account[] = [];
   readonly strayRequests: (() => Promise<unknown>)[] = [];
+  /** Pushes that were merged, to be sent once more when all is over. */
+  readonly echoes: (() => Promise<unknown>)[] = [];
   readonly faults: string[] = [];
   readonly story: string[] = [];
   isStormy = false;

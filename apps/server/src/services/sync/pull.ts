@@ -1,13 +1,13 @@
 import type { Gone } from '@junk-journal/records';
 import { dailyJournalId, dailyPageId } from '@junk-journal/rules';
-import { and, eq, gt, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { syncedRows, type UserRow } from '../../db/schema';
 import { builtOnce } from '../../lib/prepared';
 import type { Settings } from '../../settings';
 import { toUser } from '../accounts';
 
-const { ownerId, id, entity, parentId, seq, record, binnedAt, bytes } = syncedRows;
+const { ownerId, id, entity, parentId, record, binnedAt } = syncedRows;
 
 /** A row's record as it is stored, or null where a device should forget it. */
 const sentRecord = sql<string | null>`
@@ -29,28 +29,32 @@ function replyText(found: SentRow[], user: UserRow, position: { cursor: number; 
 }
 
 const rowsSince = builtOnce((db) => {
-  const bytesBefore = sql<number>`sum(${bytes}) over (order by ${seq}) - ${bytes}`.as('bytes_before');
-  const hasNext = sql<boolean>`lead(${seq}) over (order by ${seq}) is not null`.as('has_next');
-  const next = db
-    .select({ id, entity, parentId, seq, record, binnedAt, bytesBefore, hasNext })
-    .from(syncedRows)
-    .where(and(eq(ownerId, sql.placeholder('ownerId')), gt(seq, sql.placeholder('since'))))
-    .orderBy(seq)
-    .limit(sql.placeholder('rows'))
-    // Named as the table, so that `sentRecord` reads from it: only what is sent gets unpacked.
-    .as('synced_rows');
+  const [owner, since, maxRows, maxBytes] = ['ownerId', 'since', 'rows', 'bytes'].map((name) =>
+    sql.placeholder(name),
+  );
+  // A limit that the planner cannot see makes it walk the index. Otherwise, misjudging an account's size, it sorts
+  // the whole account for each page.
+  const next = sql`(
+    select *, row_number() over in_order as place, sum(bytes) over in_order - bytes as bytes_before,
+      lead(seq) over in_order is not null as has_next
+    from (
+      select * from ${syncedRows} where owner_id = ${owner} and seq > ${since}
+      order by seq limit (select ${maxRows}::int + 1)
+    ) as ahead
+    window in_order as (order by seq)
+  ) as synced_rows`;
   return db
     .select({
-      id: next.id,
-      entity: next.entity,
-      parentId: next.parentId,
-      seq: next.seq,
+      id: sql<string>`id`,
+      entity: sql<Gone['entity']>`entity`,
+      parentId: sql<string | null>`parent_id`,
+      seq: sql`seq`.mapWith(Number),
       json: sentRecord,
-      more: next.hasNext,
+      more: sql<boolean>`has_next`,
     })
     .from(next)
-    .where(lt(next.bytesBefore, sql.placeholder('bytes')))
-    .orderBy(next.seq)
+    .where(sql`place <= ${maxRows} and bytes_before < ${maxBytes}`)
+    .orderBy(sql`seq`)
     .prepare('rows_since');
 });
 
