@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui';
-import { typeScale, usePalette } from '@/theme';
+import { space, typeScale, usePalette } from '@/theme';
 
 const TABS = [
   { name: 'library', title: 'Library', icon: 'library' },
@@ -22,7 +22,8 @@ export default function TabsLayout() {
         tabBarActiveTintColor: palette.primaryStrong,
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { ...typeScale.caption, fontWeight: '600' },
+        // The negative margin gives the longest name room on a narrow phone.
+        tabBarLabelStyle: { ...typeScale.caption, fontWeight: '600', marginHorizontal: -space.xs },
       }}
     >
       {TABS.map(({ name, title, icon }) => (
@@ -33,7 +34,11 @@ export default function TabsLayout() {
             title,
             tabBarAccessibilityLabel: title,
             tabBarIcon: ({ focused }) => (
-              <Icon name={focused ? icon : `${icon}-outline`} size={24} colour={focused ? 'primaryStrong' : 'secondaryText'} />
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                colour={focused ? 'primaryStrong' : 'secondaryText'}
+              />
             ),
           }}
         />

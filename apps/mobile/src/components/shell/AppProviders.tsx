@@ -19,7 +19,15 @@ const NAVIGATION_THEMES = {
 
 function navigationTheme(base: typeof DefaultTheme, scheme: keyof typeof palettes): typeof DefaultTheme {
   const { screen, card, border, text, primaryStrong } = palettes[scheme];
-  return { ...base, colors: { ...base.colors, background: screen, card, border, text, primary: primaryStrong } };
+  // The same face as the rest of the chrome: in a browser, the navigator would pick another.
+  const fonts = Object.fromEntries(
+    Object.entries(base.fonts).map(([weight, font]) => [weight, { ...font, fontFamily: 'System' }]),
+  ) as typeof base.fonts;
+  return {
+    ...base,
+    fonts,
+    colors: { ...base.colors, background: screen, card, border, text, primary: primaryStrong },
+  };
 }
 
 export function AppProviders({ children }: AppProvidersProps) {
