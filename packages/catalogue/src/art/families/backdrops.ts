@@ -65,22 +65,22 @@ const specks =
         circle(random.between(0, w), random.between(0, h), random.between(0.3, 1) ** 2 * size, white),
       ),
     );
+// Each coat of watercolour takes seconds at this size, so six pools share two.
 const washes =
   (colours: Colour[], opacity = 0.6): Draw =>
-  (w, h, random) =>
-    times(6, (at) =>
-      faded(
-        opacity,
-        watery(
-          120,
-          random,
-          path(
-            blob(400, 0.3, random, [w * (0.15 + (at % 2) * 0.7), h * (0.08 + at * 0.17)]),
-            COLOURS[cycle(colours, at)],
-          ),
-        ),
-      ),
-    );
+  (w, h, random) => {
+    const pool = (at: number) =>
+      path(
+        blob(400, 0.3, random, [w * (0.15 + (at % 2) * 0.7), h * (0.08 + at * 0.17)]),
+        COLOURS[cycle(colours, at)],
+      );
+    return [
+      [0, 3, 4],
+      [1, 2, 5],
+    ]
+      .map((coat) => faded(opacity, watery(120, random, ...coat.map(pool))))
+      .join('');
+  };
 const clouds: Draw = (w, h, random) =>
   times(6, (at) =>
     placed(
