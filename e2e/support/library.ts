@@ -4,6 +4,7 @@ import { fetchCatalogue } from '@junk-journal/backend-client';
 import { liveRecords } from '@junk-journal/device-store';
 import { adding, addingScrap, dayPageId, freshElement, freshFavourite } from '@junk-journal/rules';
 import sharp from 'sharp';
+import { editorReady, shape } from './editor';
 import { button, expect } from './fixtures';
 import { centreOf, fingersOn } from './touch';
 
@@ -75,8 +76,6 @@ export async function chooseFiles(page, tap, files) {
 export const addPictures = (page, ...files) =>
   chooseFiles(page, () => button(page, 'Add pictures').tap(), files);
 
-export const uploaded = async (account, picture) => account.backend.uploadMedia((await picture).buffer);
-
 /** A stored picture's size, and its colour at a place given in shares of that size. */
 export async function pictureOnServer(account, imageKey) {
   await expect.poll(() => account.backend.downloadMedia(imageKey)).not.toBeNull();
@@ -114,12 +113,7 @@ export const hearting = (account, asset, fields = {}) =>
     freshFavourite({ userId: account.user.id, targetType: 'asset', targetId: asset.id, asset, ...fields }),
   );
 
-export const boxContent = (fill = '#88aa99') => ({
-  kind: 'shape',
-  payload: { shapeType: 'rounded', width: 200, height: 140, fill, borderColour: fill, borderWidth: 0 },
-});
-
-export function componentEdits(account, fields, contents = [boxContent()]) {
+export function componentEdits(account, fields, contents = [shape()]) {
   const id = randomUUID();
   const elements = contents.map((content, z) => freshElement(content, { id, pageId: id, z }));
   return addingScrap({ id, ownerId: account.user.id, kind: 'component', ...fields }, elements);
@@ -127,8 +121,6 @@ export function componentEdits(account, fields, contents = [boxContent()]) {
 
 export const liveOnServer = async (account, entity) =>
   liveRecords((await account.onServer()).snapshot.tables[entity]);
-export const elementsOnServer = async (account, holderId) =>
-  (await account.onServer()).readElements(holderId);
 
 /** The browser's clock is held at this moment, so that no test straddles midnight. */
 export const NOON = new Date('2027-01-05T12:00:00Z');
@@ -171,3 +163,40 @@ export async function hold(page, target, until) {
   await expect(until).toBeVisible();
   await fingers.up();
 }
+
+export async function openBrowser(page, tool = 'Sticker') {
+  await editorReady(page);
+  await page.getByRole('toolbar', { name: 'Tools' }).getByRole('button', { name: tool }).tap();
+  return sheet(page, 'Add to the page');
+}
+
+export const toast = (page) => page.getByTestId('toast');
+export const paywall = (page) => page.getByRole('heading', { name: 'Premium', exact: true });
+
+/** The names of the files that the device keeps for the account. */
+export const shelvedNames = (page, account) =>
+  page.evaluate(
+    (name) =>
+      new Promise((resolve) => {
+        const opening = globalThis.indexedDB.open(name);
+        opening.onsuccess = () => {
+          const reading = opening.result.transaction('files').objectStore('files').getAllKeys();
+          reading.onsuccess = () => resolve(reading.result);
+          opening.result.close();
+        };
+      }),
+    `files-${account.user.id}`,
+  );
+
+/** In a browser, painting needs Skia, which comes from the server until the service worker has it. */
+export const painterArrival = (page) =>
+  expect
+    .poll(() =>
+      page.evaluate(
+        () =>
+          'CanvasKit' in globalThis &&
+          performance.getEntriesByType('resource').filter(({ name }) => /Skia\.web|ShareTechMono/.test(name))
+            .length >= 2,
+      ),
+    )
+    .toBe(true);

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { readNote, useNote, writeNote } from './account';
+import { accountId, readNote, useNote, writeNote } from './account';
 
 export type BrowserTab = 'stickers' | 'images' | 'shapes' | 'favourites';
 
@@ -11,13 +11,14 @@ export interface Place {
   index: number;
 }
 
-const START: Place = { query: '', group: null, index: 0 };
+export const START: Place = { query: '', group: null, index: 0 };
 const RECENT_NOTE = 'recent-assets';
 const RECENT_COUNT = 48;
 
 interface BrowserState {
   tab: BrowserTab;
-  places: Partial<Record<BrowserTab, Place>>;
+  /** By account and tab, so that nobody finds another's search. */
+  places: Record<string, Place>;
   shapeColour: string | null;
   imagesFillPage: boolean;
 }
@@ -36,10 +37,14 @@ export function openingTab(asked: BrowserTab): BrowserTab {
   return asked === 'stickers' && tab !== 'shapes' ? tab : asked;
 }
 
-export const placeIn = (tab: BrowserTab): Place => useAssetBrowser.getState().places[tab] ?? START;
+const placeKey = (tab: BrowserTab) => `${accountId()} ${tab}`;
+
+export const placeIn = (tab: BrowserTab): Place => useAssetBrowser.getState().places[placeKey(tab)] ?? START;
 
 export function rememberPlace(tab: BrowserTab, place: Partial<Place>): void {
-  useAssetBrowser.setState(({ places }) => ({ places: { ...places, [tab]: { ...placeIn(tab), ...place } } }));
+  useAssetBrowser.setState(({ places }) => ({
+    places: { ...places, [placeKey(tab)]: { ...placeIn(tab), ...place } },
+  }));
 }
 
 export const useRecentAssetIds = (): string[] | undefined => useNote<string[]>(RECENT_NOTE);

@@ -1,7 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { placeIn, rememberPlace, type BrowserTab, type Place } from '@/stores/asset-browser';
-
-const START = { query: '', group: null, index: 0 };
+import { placeIn, rememberPlace, START, type BrowserTab, type Place } from '@/stores/asset-browser';
 
 /** A grid's search, filter and scroll position. With a tab, they are found again as they were left. */
 export function usePlace(tab?: BrowserTab) {
