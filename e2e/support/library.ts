@@ -195,7 +195,7 @@ export const painterArrival = (page) =>
       page.evaluate(
         () =>
           'CanvasKit' in globalThis &&
-          performance.getEntriesByType('resource').filter(({ name }) => /Skia\.web|ShareTechMono/.test(name))
+          performance.getEntriesByType('resource').filter(({ name }) => /Skia-|ShareTechMono/.test(name))
             .length >= 2,
       ),
     )

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,11 +18,19 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** How much of the row stays in view before a chip that is brought into view. */
+const LEAD_IN = 160;
+
 /** One of many, in a row that scrolls. It brings its own side margins. */
 export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  // A chip that starts out chosen may lie past the edge.
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    scroller.current?.scrollTo({ x: Math.max(0, layout.x - LEAD_IN), animated: false });
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -34,7 +43,14 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
         const chosen = option.value === value;
         const colour = chosen ? 'primaryStrong' : 'secondaryText';
         return (
-          <Touchable key={String(option.value)} role="radio" aria-checked={chosen} style={styles.target} onPress={() => onChange(option.value)}>
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            style={styles.target}
+            onLayout={(event) => chosen && reveal(event)}
+            onPress={() => onChange(option.value)}
+          >
             <View style={[styles.chip, chosen && styles.chosen]}>
               {option.icon && <Icon name={option.icon} size={16} colour={colour} />}
               <Text variant="label" colour={colour}>
