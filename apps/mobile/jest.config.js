@@ -9,6 +9,7 @@ const ES_MODULES = [
   'standard-navigation',
   'perfect-freehand',
   'uuid',
+  'stemmer',
   'image-meta',
   'p-limit',
   'yocto-queue',

@@ -122,13 +122,17 @@ export function componentEdits(account, fields, contents = [shape()]) {
 export const liveOnServer = async (account, entity) =>
   liveRecords((await account.onServer()).snapshot.tables[entity]);
 
-/** The browser's clock is held at this moment, so that no test straddles midnight. */
+/** The browser's clock starts at this moment, so that no test straddles midnight. */
 export const NOON = new Date('2027-01-05T12:00:00Z');
 export const TODAY = '2027-01-05';
 export const todaysPageId = (account) => dayPageId(account.user.id, TODAY);
 
+const fetched = new WeakMap();
+
 export async function openAt(device, path, options) {
   const page = await device(options);
+  fetched.set(page, []);
+  page.on('requestfinished', (request) => fetched.get(page).push(request.url()));
   await page.clock.install({ time: NOON });
   await page.goto(path);
   return page;
@@ -188,15 +192,12 @@ export const shelvedNames = (page, account) =>
     `files-${account.user.id}`,
   );
 
-/** In a browser, painting needs Skia, which comes from the server until the service worker has it. */
+/** In a browser, Skia and the fonts come from the server until the service worker has them. */
 export const painterArrival = (page) =>
   expect
-    .poll(() =>
-      page.evaluate(
-        () =>
-          'CanvasKit' in globalThis &&
-          performance.getEntriesByType('resource').filter(({ name }) => /Skia-|ShareTechMono/.test(name))
-            .length >= 2,
+    .poll(() => fetched.get(page))
+    .toEqual(
+      expect.arrayContaining(
+        [/canvaskit.*wasm/, /Skia-/, /PatrickHand/].map((file) => expect.stringMatching(file)),
       ),
-    )
-    .toBe(true);
+    );
