@@ -40,12 +40,9 @@ export const templateIdOf = (slug: string): string => derivedId('template', slug
 /** Content is laid out on first use, so that launching the app does not pay for it. */
 function lazily(listing: Omit<BuiltInTemplate, 'content'>, layOut: () => TemplateContent): BuiltInTemplate {
   let content: TemplateContent | undefined;
-  return {
-    ...listing,
-    get content() {
-      return (content ??= layOut());
-    },
-  };
+  // Not a getter beside a spread: Babel copies those with `Object.assign`, which would call it at once.
+  const get = () => (content ??= layOut());
+  return Object.defineProperty({ ...listing }, 'content', { enumerable: true, get }) as BuiltInTemplate;
 }
 
 const pageTemplates = Object.entries(DESIGNS_BY_CATEGORY).flatMap(([category, designs]) =>

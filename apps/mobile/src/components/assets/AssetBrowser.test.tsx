@@ -36,6 +36,7 @@ jest.mock('expo-router', () => ({ useIsFocused: () => false, usePathname: () => 
 jest.mock('@/components/photos/pick-photos', () => ({ pickPhotos: jest.fn() }));
 jest.mock('@/lib/crash-reports', () => ({ reportError: jest.fn() }));
 jest.mock('@/lib/navigation', () => ({ openPaywall: jest.fn() }));
+jest.mock('@/lib/server-address', () => ({ serverAddress: 'https://journal.example' }));
 jest.mock('@/lib/starter-assets', () => ({ starterAssetModule: () => undefined }));
 jest.mock('@/lib/file-shelf', () => ({
   openFileShelf: () => ({
@@ -87,10 +88,7 @@ beforeEach(async () => {
   await deviceStore().openElements(pageId);
   openEditor(pageId);
 });
-afterEach(async () => {
-  await screen.unmount();
-  queryClient.clear();
-});
+afterEach(() => queryClient.clear());
 
 test('searches the catalogue, keeps it on the device, and inserts only what is unlocked', async () => {
   backend.request.mockResolvedValue({ version: 'one', items: CATALOGUE });
