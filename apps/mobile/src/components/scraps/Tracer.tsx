@@ -1,5 +1,5 @@
 import { boxAround, type Box, type Point } from '@junk-journal/canvas';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { onPaper } from '@/theme';
@@ -16,17 +16,26 @@ const always = () => true;
 
 export function Tracer({ frame, onTraced }: TracerProps) {
   const [trail, setTrail] = useState<Point[]>([]);
+  // The finger can lift before its last moves have been rendered.
+  const touched = useRef<Point[]>([]);
+
+  function show(points: Point[]): void {
+    touched.current = points;
+    setTrail(points);
+  }
+
   const extend = ({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) =>
-    setTrail((points) => [...points, { x: locationX, y: locationY }]);
+    show([...touched.current, { x: locationX, y: locationY }]);
 
   function finish(): void {
-    const { width, height } = boxAround(trail);
+    const points = touched.current;
+    const { width, height } = boxAround(points);
     if (Math.min(width, height) >= SMALLEST_LOOP) {
       onTraced(
-        trail.map(({ x, y }) => ({ x: (x - frame.x) / frame.width, y: (y - frame.y) / frame.height })),
+        points.map(({ x, y }) => ({ x: (x - frame.x) / frame.width, y: (y - frame.y) / frame.height })),
       );
     }
-    setTrail([]);
+    show([]);
   }
 
   const line = {
@@ -42,7 +51,7 @@ export function Tracer({ frame, onTraced }: TracerProps) {
       onResponderGrant={extend}
       onResponderMove={extend}
       onResponderRelease={finish}
-      onResponderTerminate={() => setTrail([])}
+      onResponderTerminate={() => show([])}
     >
       {trail.length > 1 && (
         <Svg aria-hidden width="100%" height="100%">
