@@ -11,6 +11,7 @@ import {
 } from '@junk-journal/rules';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { centreOf, fingersOn } from './touch';
 
 export const PLAIN_PAPER = { type: 'solid', colour: '#ffffff', spacing: 45, lineColour: '#cfc6b4' };
 
@@ -128,4 +129,84 @@ export async function expectColour(page, x, y, colour) {
   const gap = async () =>
     Math.max(...(await colourAt(page, x, y)).map((value, at) => Math.abs(value - wanted[at])));
   await expect.poll(gap, { message: `${colour} at ${x}, ${y}` }).toBeLessThan(12);
+}
+
+/** The page as it shows on the screen, as raw RGB. */
+export async function pagePixels(page) {
+  const clip = await page.getByTestId('page-canvas').boundingBox();
+  return sharp(await page.screenshot({ clip }))
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+}
+
+/** The share of two pictures' values that differ by more than antialiasing does. */
+export const shareDiffering = (a, b, tolerance = 48) =>
+  a.reduce((count, value, at) => count + Number(Math.abs(value - b[at]) > tolerance), 0) / a.length;
+
+export const leaveForeground = (page) =>
+  page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+/** Chooses a brush or the eraser, opening the Draw tool first if need be. */
+export async function takeBrush(page, name) {
+  const draw = page.getByRole('button', { name: 'Draw', exact: true });
+  if ((await draw.getAttribute('aria-expanded')) !== 'true') await draw.tap();
+  const brush = page.getByRole('radio', { name, exact: true });
+  if (!(await brush.isChecked())) await brush.tap();
+}
+
+/** Turns the selection by its handle, about the middle of its frame. */
+export async function turnByHandle(page, fingers, degrees) {
+  const [middle, from] = [
+    await centreOf(page.getByTestId('selection-frame')),
+    await centreOf(page.getByTestId('handle-turn')),
+  ];
+  const [radius, start] = [
+    Math.hypot(from.x - middle.x, from.y - middle.y),
+    Math.atan2(from.y - middle.y, from.x - middle.x),
+  ];
+  const angle = start + (degrees * Math.PI) / 180;
+  await fingers.drag(from, {
+    x: middle.x + radius * Math.cos(angle),
+    y: middle.y + radius * Math.sin(angle),
+  });
+  await nextFrames(page);
+}
+
+export async function scaleByHandle(page, fingers, factor) {
+  const [middle, from] = [
+    await centreOf(page.getByTestId('selection-frame')),
+    await centreOf(page.getByTestId('handle-bottom-right')),
+  ];
+  await fingers.drag(from, {
+    x: middle.x + (from.x - middle.x) * factor,
+    y: middle.y + (from.y - middle.y) * factor,
+  });
+  await nextFrames(page);
+}
+
+/** The frame and handles follow the store a frame later. */
+export const nextFrames = (page) =>
+  page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+  });
+
+/** Opens a page of these things. `saved()` polls the server for them. */
+export async function openWith({ account, device }, things, { profile, ...pageFields } = {}) {
+  const { pageId, journalId, elements } = await seedPage(account, things, pageFields);
+  const page = await device(profile);
+  await openEditor(page, pageId);
+  const saved = () => expect.poll(() => savedElements(account, pageId));
+  return {
+    page,
+    pageId,
+    journalId,
+    elements,
+    saved,
+    at: await pagePoints(page),
+    fingers: await fingersOn(page),
+  };
 }

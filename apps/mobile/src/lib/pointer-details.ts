@@ -26,7 +26,7 @@ export function createPointerReader(): PointerReader {
     if (stylusData && stylusData.pressure > 0) pressure.set(Math.min(1, stylusData.pressure));
   };
   return {
-    gestures: [Gesture.Pan().minDistance(0).onBegin(note).onUpdate(note)],
+    gestures: [Gesture.Pan().withTestId('stylus-pressure').minDistance(0).onBegin(note).onUpdate(note)],
     watch: () => () => undefined,
     read(type) {
       'worklet';

@@ -1,7 +1,7 @@
 // Skia's phone API over its WebAssembly build, so that tests of phone code paint real pixels.
 // Use: jest.mock('@shopify/react-native-skia', () => require('@/testing/phone-skia')), and beforeAll(startSkia).
 const { makeSurfacesPremultiplied } = require('@junk-journal/canvas');
-const { ImageFormat } = require('@shopify/react-native-skia/lib/commonjs/skia/types');
+const { ImageFormat, PaintStyle, StrokeCap, StrokeJoin } = require('@shopify/react-native-skia/lib/commonjs/skia/types');
 const { JsiSkApi } = require('@shopify/react-native-skia/lib/commonjs/skia/web');
 const { readFileSync } = require('node:fs');
 const { TextDecoder } = require('node:util');
@@ -33,6 +33,7 @@ function inspect(picture) {
   };
 }
 
-const views = { Canvas: 'SkiaCanvas', Group: 'SkiaGroup', Image: 'SkiaImage', Picture: 'SkiaPicture' };
+const VIEWS = ['Canvas', 'Group', 'Image', 'Mask', 'Path', 'Picture', 'Rect'];
+const views = Object.fromEntries(VIEWS.map((name) => [name, `Skia${name}`]));
 
-module.exports = { Skia, ImageFormat, createPicture, ...views, startSkia, inspect };
+module.exports = { Skia, ImageFormat, PaintStyle, StrokeCap, StrokeJoin, createPicture, ...views, startSkia, inspect };

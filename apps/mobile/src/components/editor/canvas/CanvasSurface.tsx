@@ -28,7 +28,8 @@ interface CanvasSurfaceProps {
 export function CanvasSurface({ page, size }: CanvasSurfaceProps) {
   const [display] = useState(() => new CanvasDisplay(page.id, size));
   const [driver] = useState(() => new CanvasDriver(display));
-  const { live, traces } = display;
+  const { live } = display;
+  const { penLine } = display.traces;
   const surface = useRef<View>(null);
   const gesture = useCanvasGesture(driver, live, surface);
   const painter = usePainter();
@@ -65,7 +66,7 @@ export function CanvasSurface({ page, size }: CanvasSurfaceProps) {
       <GestureDetector gesture={gesture}>
         <View ref={surface} collapsable={false} style={StyleSheet.absoluteFill}>
           <PageSheet page={page} display={display} restingScale={restingView(size).scale} />
-          <PenLine ref={traces.penLine} />
+          <PenLine ref={penLine} />
           <GuideLines live={live} />
           <SelectionFrame live={live} canvas={size} />
         </View>

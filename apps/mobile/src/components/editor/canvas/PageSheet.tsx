@@ -25,6 +25,7 @@ export function PageSheet({ page, display: { live, scene: painter, traces }, res
   // In the same frame as the layers that took them in, so that ink neither blinks nor doubles.
   useLayoutEffect(() => traces.settle(scene?.traceCount ?? 0), [traces, scene]);
 
+  const { stack } = traces;
   const width = PAGE_BOX.width * restingScale;
   return (
     <>
@@ -32,9 +33,7 @@ export function PageSheet({ page, display: { live, scene: painter, traces }, res
         <Paper background={background} width={width} />
         <StoredPicture pageId={page.id} width={width} />
       </PageSpace>
-      {scene && (
-        <LayerStack ref={traces.stack} scene={scene} background={background} brush={brush} live={live} />
-      )}
+      {scene && <LayerStack ref={stack} scene={scene} background={background} brush={brush} live={live} />}
     </>
   );
 }

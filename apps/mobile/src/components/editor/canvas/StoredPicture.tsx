@@ -18,7 +18,7 @@ interface StoredPictureProps {
 }
 
 /** Leaves the next screen time to arrive first. */
-const STORE_AFTER_MS = 1200;
+const STORE_AFTER_MS = 700;
 
 const pageNow = (pageId: string): Page | undefined => deviceStore().snapshot.tables.page.get(pageId);
 

@@ -1,0 +1,217 @@
+import { restingView, toScreen } from '@junk-journal/canvas';
+import { DeviceStore, memoryShelf, memoryStorage } from '@junk-journal/device-store';
+import { adding, addingPage, colourCover, freshElement, freshJournal, freshPage } from '@junk-journal/rules';
+import { inspect, startSkia } from '@shopify/react-native-skia';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { GestureHandlerRootView, PointerType } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { isSharedValue } from 'react-native-reanimated';
+import { isWorkletFunction } from 'react-native-worklets';
+import { pageElements, setBrush, setTool, startText, undo } from '@/stores/editor';
+import PageEditor from '../../../../app/page/[id]';
+
+const mockDevice = { worklets: new Set(), forJavaScript: new Set(), isBusy: false };
+
+jest.mock('@shopify/react-native-skia', () => require('@/testing/phone-skia'));
+jest.mock('expo-asset', () => ({}));
+jest.mock('expo-font', () => ({ useFonts: () => [true] }));
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('expo-router', () => ({
+  useIsFocused: () => true,
+  useLocalSearchParams: () => ({ id: mockDevice.pageId }),
+}));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
+jest.mock('@/components/daily/NewDayOffer', () => ({ NewDayOffer: 'NewDayOffer' }));
+jest.mock('@/components/editor/panels/EditorDock', () => ({ EditorDock: 'EditorDock' }));
+jest.mock('@/components/editor/panels/EditorHeader', () => ({ EditorHeader: 'EditorHeader' }));
+jest.mock('@/components/photos/add-photos', () => ({}));
+jest.mock('@/lib/bundled-file', () => ({
+  readBundledFile: async () =>
+    require('node:fs').readFileSync(
+      require.resolve('@expo-google-fonts/caveat/400Regular/Caveat_400Regular.ttf'),
+    ),
+}));
+jest.mock('@/lib/crash-reports', () => ({ reportError: jest.fn() }));
+jest.mock('@/lib/starter-assets', () => ({ starterAssetModule: () => undefined }));
+jest.mock('@/stores/session', () => ({ isPremium: () => true }));
+jest.mock('@/stores/sync', () => ({ useSync: () => new Map() }));
+jest.mock('@/stores/account', () => ({
+  accountId: () => 'me',
+  deviceStore: () => mockDevice.store,
+  fileShelf: () => mockDevice.shelf,
+  useJournals: (select) => require('zustand').useStore(mockDevice.store.state, select),
+  useElements: () => undefined,
+  readNote: () => undefined,
+  writeNote: () => undefined,
+}));
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  scheduleOnRN(task, ...parts) {
+    mockDevice.forJavaScript.add(task);
+    if (!mockDevice.isBusy) task(...parts);
+  },
+}));
+jest.mock('react-native-reanimated', () => {
+  const actual = jest.requireActual('react-native-reanimated');
+  const noting =
+    (hook) =>
+    (...parts) => {
+      parts.filter((part) => typeof part === 'function').forEach((part) => mockDevice.worklets.add(part));
+      return actual[hook](...parts);
+    };
+  const hooks = ['useAnimatedStyle', 'useDerivedValue', 'useAnimatedReaction'].map((hook) => [
+    hook,
+    noting(hook),
+  ]);
+  return { __esModule: true, ...actual, ...Object.fromEntries(hooks) };
+});
+
+const SIZE = { width: 390, height: 660 };
+const PATIENTLY = { timeout: 30_000 };
+const square = {
+  shapeType: 'rectangle',
+  width: 200,
+  height: 200,
+  fill: '#ff0000',
+  borderColour: '#000000',
+  borderWidth: 0,
+};
+
+const hosts = (type) => screen.container.queryAll((node) => node.type === type);
+const eventually = (check) => waitFor(check, PATIENTLY);
+
+function touch(handler, x, y, pointerType = PointerType.TOUCH) {
+  const touches = [{ id: 0, ...toScreen(restingView(SIZE), { x, y }) }];
+  const numberOfTouches = handler === 'onTouchesUp' ? 0 : 1;
+  const event = { allTouches: touches, changedTouches: touches, numberOfTouches, pointerType };
+  return act(async () =>
+    getByGestureTestId('canvas-touches').handlers[handler](event, { activate() {}, end() {} }),
+  );
+}
+
+/** The names of what a worklet captures, however deeply, that the UI thread could not use. */
+function unusableIn(value, name, seen = new Set()) {
+  if (value === undefined) return [name];
+  if (Object(value) !== value || seen.has(value) || isSharedValue(value)) return [];
+  seen.add(value);
+  if (mockDevice.forJavaScript.has(value) || name.endsWith('scheduleOnRN')) return [];
+  const isCopied =
+    isWorkletFunction(value) || Array.isArray(value) || Object.getPrototypeOf(value) === Object.prototype;
+  if (!isCopied) return [name];
+  return Object.entries(value.__closure ?? value).flatMap(([key, part]) =>
+    unusableIn(part, `${name}.${key}`, seen),
+  );
+}
+
+async function mount() {
+  await render(
+    <GestureHandlerRootView>
+      <PageEditor />
+    </GestureHandlerRootView>,
+  );
+  await fireEvent(screen.getByTestId('page-desk'), 'layout', { nativeEvent: { layout: SIZE } });
+}
+
+beforeAll(startSkia);
+
+beforeEach(async () => {
+  const store = await DeviceStore.open({ storage: memoryStorage(), shelf: memoryShelf(), newId: randomUUID });
+  const journal = freshJournal({ id: randomUUID(), ownerId: 'me', title: 'Rome', ...colourCover('#000000') });
+  const page = freshPage({ id: randomUUID(), journalId: journal.id });
+  const background = { ...page.background, type: 'solid' };
+  const element = freshElement(
+    { kind: 'shape', payload: square },
+    { id: randomUUID(), pageId: page.id, x: 300, y: 300 },
+  );
+  await store.openElements(page.id);
+  await store.commit([
+    adding('journal', journal),
+    addingPage({ ...page, background }, 'end'),
+    adding('element', element),
+  ]);
+  const files = memoryShelf();
+  const shelf = {
+    ...files,
+    uriOf: async (name) => ((await files.has(name)) ? `file:///${name}` : undefined),
+  };
+  Object.assign(mockDevice, { store, shelf, pageId: page.id, isBusy: false });
+
+  await mount();
+  await eventually(() => expect(hosts('SkiaImage')).toHaveLength(1));
+});
+
+it('paints the page, and carries an element without the JavaScript thread', async () => {
+  const picture = inspect(hosts('SkiaImage')[0].props.image);
+  expect(picture.at(picture.size[0] / 2, picture.size[1] / 2)).toEqual([255, 0, 0, 255]);
+
+  await touch('onTouchesDown', 300, 300);
+  await touch('onTouchesMove', 340, 300);
+  mockDevice.isBusy = true;
+  await touch('onTouchesMove', 700, 400);
+  const shift = () => hosts('SkiaImage')[0].parent.props.transform.get().slice(0, 2);
+  await eventually(() =>
+    expect(shift()).toEqual([{ translateX: expect.closeTo(400) }, { translateY: expect.closeTo(100) }]),
+  );
+  expect(pageElements()).toMatchObject([{ x: 300, y: 300 }]);
+
+  mockDevice.isBusy = false;
+  await touch('onTouchesUp', 700, 400);
+  expect(pageElements()).toMatchObject([{ x: 700, y: 400 }]);
+  await eventually(() =>
+    expect(shift()).toEqual([{ translateX: expect.closeTo(0) }, { translateY: expect.closeTo(0) }]),
+  );
+  await act(undo);
+  expect(pageElements()).toMatchObject([{ x: 300, y: 300 }]);
+});
+
+it("draws with a stylus's pressure, and erases", async () => {
+  await act(async () => (setTool('draw'), setBrush({ brush: 'chalk', size: 20 })));
+  getByGestureTestId('stylus-pressure').handlers.onBegin({ stylusData: { pressure: 0.8 } });
+  await touch('onTouchesDown', 100, 900, PointerType.STYLUS);
+  await touch('onTouchesUp', 900, 900, PointerType.STYLUS);
+  expect(pageElements()[1].payload).toMatchObject({
+    brush: 'chalk',
+    points: [
+      [0, 0, 0.8],
+      [800, 0, 0.8],
+    ],
+  });
+  await eventually(() => expect(hosts('SkiaImage')).toHaveLength(2));
+
+  await act(async () => setTool('erase'));
+  await eventually(() => expect(hosts('SkiaMask')).toHaveLength(1));
+  await touch('onTouchesDown', 500, 800, PointerType.STYLUS);
+  await touch('onTouchesUp', 500, 1000, PointerType.STYLUS);
+  expect(pageElements()[1].payload.breaks).toEqual([2]);
+});
+
+it('keeps the words being typed, at their measured size, when the editor is left', async () => {
+  await act(async () => startText());
+  await fireEvent.changeText(screen.getByTestId('text-entry'), 'Gelato by the fountain');
+  await screen.unmount();
+  const saved = () => mockDevice.store.snapshot.elements.get(mockDevice.pageId)[1].payload;
+  expect(saved().text).toBe('Gelato by the fountain');
+  await eventually(() => expect(saved().width).toBeGreaterThan(300));
+});
+
+it('hands the UI thread nothing that it cannot run', async () => {
+  await touch('onTouchesDown', 300, 300);
+  await touch('onTouchesUp', 300, 300);
+  const callbacks = ['canvas-touches', 'stylus-pressure']
+    .flatMap((id) => Object.values(getByGestureTestId(id).handlers))
+    .filter((handler) => typeof handler === 'function');
+  const worklets = [...callbacks, ...mockDevice.worklets];
+  expect(worklets.length).toBeGreaterThan(20);
+  expect(worklets.flatMap((worklet) => unusableIn(worklet, worklet.name))).toEqual([]);
+});
+
+it('stores a picture of the page that is left, and opens from it', async () => {
+  const write = jest.spyOn(mockDevice.shelf, 'write');
+  expect(hosts('ExpoImage')).toEqual([]);
+  await screen.unmount();
+  await eventually(() => expect(write).toHaveBeenCalledTimes(2));
+  await mount();
+  await eventually(() => expect(hosts('ExpoImage')[0].props.source.uri).toContain(mockDevice.pageId));
+});
