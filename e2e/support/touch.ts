@@ -2,7 +2,10 @@
 export async function fingersOn(page) {
   const session = await page.context().newCDPSession(page);
   const send = (type, points) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ id, ...point })) });
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({ id, ...point })),
+    });
   let held = [];
 
   const fingers = {
@@ -25,6 +28,13 @@ export async function fingersOn(page) {
     async drag(from, to, steps = 10) {
       await fingers.down(from);
       await fingers.moveTo([to], steps);
+      await fingers.up();
+    },
+    /** Comes to rest before it lifts. Chromium takes a flick for a fling, and spends the next tap on stopping it. */
+    async place(from, to, steps = 10) {
+      await fingers.down(from);
+      await fingers.moveTo([to], steps);
+      await page.waitForTimeout(200);
       await fingers.up();
     },
   };
