@@ -104,13 +104,13 @@ test(
       .toEqual(['2026-05-11', '2026-05-12', TODAY, '2026-05-15']);
     await expectStreak(page, 3);
 
+    await button(page, 'Next month').tap();
+    await expect(page.getByRole('heading', { name: 'June 2026' })).toBeVisible();
+    await button(page, 'Today').tap();
     await day(page, '2026-05-13').scrollIntoViewIfNeeded();
     const from = await centreOf(day(page, '2026-05-13'));
     await (await fingersOn(page)).drag(from, { ...from, x: from.x + 150 });
     await expect(page.getByRole('heading', { name: 'April 2026' })).toBeVisible();
-    await button(page, 'Today').tap();
-    await button(page, 'Next month').tap();
-    await expect(page.getByRole('heading', { name: 'June 2026' })).toBeVisible();
   },
 );
 

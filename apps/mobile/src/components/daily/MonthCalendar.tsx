@@ -23,6 +23,7 @@ const BORDERS = 2;
 
 export function MonthCalendar({ days, month, width, onChangeMonth }: MonthCalendarProps) {
   const [offered, setOffered] = useState<string>();
+  const [isMoving, setMoving] = useState(false);
   const first = startOfMonth(month);
   // On the narrowest phones the margin goes to the days, which need it more.
   const margin = width >= 7 * TOUCH_TARGET + 2 * space.sm ? space.sm : 0;
@@ -30,6 +31,8 @@ export function MonthCalendar({ days, month, width, onChangeMonth }: MonthCalend
   const step = (months: number) => onChangeMonth(addMonths(first, months));
 
   function openDay(date: string) {
+    // A mouse ends its drag with a click on the day that it began on.
+    if (isMoving) return;
     const page = days.pages.get(date);
     if (page) openPage(page.id);
     else setOffered(date);
@@ -49,7 +52,7 @@ export function MonthCalendar({ days, month, width, onChangeMonth }: MonthCalend
           </Text>
         ))}
       </View>
-      <SwipePager width={width} onStep={step}>
+      <SwipePager width={width} onStep={step} onMoving={setMoving}>
         {monthGrid(first, weekStart).map((week, row) => (
           <View key={`${first} ${row}`} style={styles.week}>
             {week.map((date, column) =>
