@@ -99,6 +99,29 @@ CREATE TABLE "synced_rows" (
 	CONSTRAINT "synced_rows_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "likes" (
+	"template_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "likes_template_id_user_id_pk" PRIMARY KEY("template_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "templates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"category" text NOT NULL,
+	"preview_key" text NOT NULL,
+	"content" json,
+	"content_bytes" integer NOT NULL,
+	"cover" json,
+	"paper" json NOT NULL,
+	"page_count" integer NOT NULL,
+	"is_premium" boolean NOT NULL,
+	"published_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"retired_at" timestamp with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feature_requests" ADD CONSTRAINT "feature_requests_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_request_id_feature_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."feature_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -108,6 +131,8 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "synced_rows" ADD CONSTRAINT "synced_rows_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feature_requests_author_id_index" ON "feature_requests" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "votes_user_id_index" ON "votes" USING btree ("user_id");--> statement-breakpoint
@@ -115,4 +140,5 @@ CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user
 CREATE UNIQUE INDEX "synced_rows_owner_id_seq_index" ON "synced_rows" USING btree ("owner_id","seq");--> statement-breakpoint
 CREATE INDEX "synced_rows_owner_id_entity_parent_id_index" ON "synced_rows" USING btree ("owner_id","entity","parent_id");--> statement-breakpoint
 CREATE INDEX "synced_rows_owner_id_media_key_index" ON "synced_rows" USING btree ("owner_id","media_key") WHERE "synced_rows"."media_key" is not null;--> statement-breakpoint
-CREATE INDEX "synced_rows_binned_at_index" ON "synced_rows" USING btree ("binned_at") WHERE "synced_rows"."binned_at" is not null and "synced_rows"."record" is not null;
+CREATE INDEX "synced_rows_binned_at_index" ON "synced_rows" USING btree ("binned_at") WHERE "synced_rows"."binned_at" is not null and "synced_rows"."record" is not null;--> statement-breakpoint
+CREATE INDEX "likes_user_id_index" ON "likes" USING btree ("user_id");

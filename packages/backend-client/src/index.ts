@@ -5,3 +5,4 @@ export * from './backend-failure';
 export * from './community';
 export * from './curation';
 export * from './request';
+export * from './templates';

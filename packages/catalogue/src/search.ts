@@ -1,4 +1,4 @@
-import type { Asset } from '@junk-journal/records';
+import type { Asset, Template } from '@junk-journal/records';
 import MiniSearch, { type SearchOptions } from 'minisearch';
 import { stemmer } from 'stemmer';
 import { categoryLabel } from './categories';
@@ -84,4 +84,12 @@ export function createAssetSearch<Item extends Searchable>(
     const queries = wordsOf(query).slice(0, MAX_QUERY_WORDS).map(wordQuery);
     return built.search({ combineWith: 'AND', queries }).flatMap(({ id }) => items[Number(id)] ?? []);
   };
+}
+
+/** The same search, over templates' titles and categories. */
+export function createTemplateSearch<Item extends Pick<Template, 'title' | 'category'>>(
+  items: readonly Item[],
+): (query: string) => Item[] {
+  const search = createAssetSearch(items.map((item) => ({ item, name: item.title, tags: [item.category] })));
+  return (query) => search(query).map(({ item }) => item);
 }

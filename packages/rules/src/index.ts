@@ -20,3 +20,5 @@ export * from './reminder-plan';
 export * from './library';
 export * from './template-copy';
 export * from './template-dating';
+export * from './template-making';
+export * from './template-period';

@@ -102,14 +102,18 @@ export function sendingPages(
 /** A dated page never leaves the Daily journal, whose calendar would lose the day. */
 export const canLeaveJournal = (page: Page): boolean => page.date === null;
 
-export function duplicatingJournal(source: Journal, drafts: readonly PageDraft[], newId: NewId): Edit[] {
+export function titleOfCopy(title: string): string {
   const suffix = ' copy';
-  const stem = source.title.slice(0, LIMITS.titleLength - suffix.length).replace(/[\ud800-\udbff]$/, '');
+  const stem = title.slice(0, LIMITS.titleLength - suffix.length).replace(/[\ud800-\udbff]$/, '');
+  return stem.trimEnd() + suffix;
+}
+
+export function duplicatingJournal(source: Journal, drafts: readonly PageDraft[], newId: NewId): Edit[] {
   const copy = freshJournal({
     ...coverSchema.parse(source),
     id: newId(),
     ownerId: source.ownerId,
-    title: stem.trimEnd() + suffix,
+    title: titleOfCopy(source.title),
   });
   return [adding('journal', copy), ...addingPages(copy.id, 'start', drafts, newId)];
 }

@@ -1,7 +1,9 @@
-import type { PageElement, TemplatePage } from '@junk-journal/records';
+import type { PageElement, TemplateContent, TemplatePage } from '@junk-journal/records';
 import { addDays, addMonths } from './dates';
 import { copyElement } from './fresh';
 import { derivedId } from './ids';
+import { mediaKeyOf } from './media-keys';
+import { byStacking, Z_STEP } from './stacking';
 import { dated, type Dating } from './template-dating';
 
 /**
@@ -22,3 +24,28 @@ export function elementsFromTemplate(
     }),
   );
 }
+
+/** `elements` in their order, but beneath all of `others` and all that is added later. */
+export function stackedUnder(
+  elements: readonly PageElement[],
+  others: readonly PageElement[],
+): PageElement[] {
+  const floor = Math.min(0, ...others.map(({ z }) => z));
+  return [...elements]
+    .sort(byStacking)
+    .map((element, place) => ({ ...element, z: floor - (elements.length - place) * Z_STEP }));
+}
+
+/** What a daily page starts with: the same on every device, and no content until it is filled in. */
+export const dayElementsFrom = (template: TemplatePage, pageId: string, dating: Dating): PageElement[] =>
+  stackedUnder(elementsFromTemplate(template, pageId, dating), []).map((element) => ({
+    ...element,
+    seeded: true,
+  }));
+
+/** The keys of the photos on a template's cover and pages. */
+export const photoKeysOf = ({ cover, pages }: TemplateContent): string[] => [
+  ...new Set(
+    [cover ?? {}, ...pages.flatMap(({ elements }) => elements)].flatMap((part) => mediaKeyOf(part) ?? []),
+  ),
+];

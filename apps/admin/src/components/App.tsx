@@ -3,9 +3,10 @@ import { signOut, useToken } from '../lib/session';
 import { AssetsArea } from './assets/AssetsArea';
 import { RequestsArea } from './requests/RequestsArea';
 import { SignIn } from './SignIn';
+import { TemplatesArea } from './templates/TemplatesArea';
 import { Button } from './ui/Button';
 
-const AREAS = { Assets: AssetsArea, Requests: RequestsArea };
+const AREAS = { Assets: AssetsArea, Templates: TemplatesArea, Requests: RequestsArea };
 type AreaName = keyof typeof AREAS;
 
 export function App() {

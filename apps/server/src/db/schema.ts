@@ -4,3 +4,4 @@ export * from './tables/community';
 export * from './tables/reset-codes';
 export * from './tables/subscriptions';
 export * from './tables/sync';
+export * from './tables/templates';

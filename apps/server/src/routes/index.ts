@@ -8,6 +8,8 @@ import { subscriptionResource } from './subscription';
 import { mediaResource } from './media';
 import { serviceResource } from './service';
 import { syncResource } from './sync';
+import { templateResource } from './templates';
+import { curatedTemplateResource } from './curated-templates';
 
 /** Each is served under /api, behind the access check. */
 export const RESOURCES: FastifyPluginAsyncZod[] = [
@@ -21,4 +23,6 @@ export const RESOURCES: FastifyPluginAsyncZod[] = [
   mediaResource,
   serviceResource,
   syncResource,
+  templateResource,
+  curatedTemplateResource,
 ];

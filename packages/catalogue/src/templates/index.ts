@@ -15,7 +15,7 @@ import { TRAVEL } from './pages/travel';
 import { WEEKLY } from './pages/weekly';
 
 export type BuiltInTemplate = Readonly<
-  Pick<Template, 'id' | 'kind' | 'title' | 'category' | 'isPremium' | 'content'>
+  Pick<Template, 'id' | 'kind' | 'title' | 'category' | 'isPremium'> & { content: TemplateContent }
 >;
 
 const DESIGNS_BY_CATEGORY: Record<string, Designs> = {
@@ -34,6 +34,8 @@ const DESIGNS_BY_CATEGORY: Record<string, Designs> = {
 
 /** The categories of page templates, in the order in which they are browsed. */
 export const TEMPLATE_CATEGORIES: readonly string[] = Object.keys(DESIGNS_BY_CATEGORY);
+
+export const JOURNAL_CATEGORY = 'Journals';
 
 export const templateIdOf = (slug: string): string => derivedId('template', slug);
 
@@ -64,7 +66,7 @@ function pageNamed(slug: string): TemplatePage {
 const journalTemplates = Object.entries(JOURNAL_DESIGNS).map(
   ([slug, { title, cover, premium = false, pages }]) =>
     lazily(
-      { id: templateIdOf(slug), kind: 'journal', title, category: 'Journals', isPremium: premium },
+      { id: templateIdOf(slug), kind: 'journal', title, category: JOURNAL_CATEGORY, isPremium: premium },
       () => ({
         cover: {
           coverType: 'gradient',

@@ -2,9 +2,8 @@ import { assetFileUrl, reviseAsset } from '@junk-journal/backend-client';
 import type { Asset, AssetLabels, AssetRevision } from '@junk-journal/records';
 import { useMutation } from '@tanstack/react-query';
 import { API, backend } from '../../lib/session';
-import { Button } from '../ui/Button';
-import { Failure } from '../ui/Failure';
 import { Labelled } from '../ui/Labelled';
+import { RevisionForm } from '../ui/RevisionForm';
 import { Tick } from '../ui/Tick';
 import { CategorySelect } from './CategorySelect';
 
@@ -23,19 +22,15 @@ const labelsIn = (form: FormData): AssetLabels => ({
 });
 
 export function AssetCard({ asset, published }: AssetCardProps) {
-  const { mutate, error, isPending, isSuccess, reset } = useMutation({
+  const saving = useMutation({
     mutationFn: (revision: AssetRevision) => reviseAsset(backend.request, asset.id, revision),
   });
   return (
-    <form
-      aria-label={asset.name}
-      className="flex flex-col gap-2"
-      onChange={reset}
-      onSubmit={(event) => {
-        event.preventDefault();
-        const form = new FormData(event.currentTarget, event.nativeEvent.submitter);
-        mutate({ ...labelsIn(form), published: form.has('flip') ? !published : published });
-      }}
+    <RevisionForm
+      name={asset.name}
+      published={published}
+      saving={saving}
+      onSave={(form, published) => saving.mutate({ ...labelsIn(form), published })}
     >
       <img
         src={assetFileUrl(API, asset.id, 'thumb')}
@@ -51,15 +46,6 @@ export function AssetCard({ asset, published }: AssetCardProps) {
       </Labelled>
       <CategorySelect defaultValue={asset.category} />
       <Tick label="Premium" name="premium" defaultChecked={asset.isPremium} />
-      <Failure error={error} />
-      <div className="flex gap-2">
-        <Button type="submit" disabled={isPending}>
-          {isSuccess ? 'Saved' : 'Save'}
-        </Button>
-        <Button type="submit" name="flip" variant={published ? 'plain' : 'filled'} disabled={isPending}>
-          {published ? 'Retire' : 'Publish'}
-        </Button>
-      </div>
-    </form>
+    </RevisionForm>
   );
 }
