@@ -4,7 +4,8 @@ import { AppearancePicker } from '@/components/settings/AppearancePicker';
 import { LeavingCard } from '@/components/settings/LeavingCard';
 import { PlanCard } from '@/components/settings/PlanCard';
 import { Section } from '@/components/settings/Section';
-import { Column, Screen } from '@/components/ui';
+import { DailyTemplateRow } from '@/components/templates/DailyTemplateRow';
+import { Card, Column, Screen } from '@/components/ui';
 
 export default function SettingsScreen() {
   return (
@@ -15,6 +16,9 @@ export default function SettingsScreen() {
         </Section>
         <Section title="Daily page">
           <ReminderSettings />
+          <Card flush>
+            <DailyTemplateRow />
+          </Card>
         </Section>
         <Section title="Appearance">
           <AppearancePicker />

@@ -1,5 +1,10 @@
 import { TabScreen } from '@/components/shell/TabScreen';
+import { CollectionView } from '@/components/templates/CollectionView';
 
 export default function CollectionTab() {
-  return <TabScreen title="Collection">{null}</TabScreen>;
+  return (
+    <TabScreen title="Collection">
+      <CollectionView />
+    </TabScreen>
+  );
 }

@@ -39,28 +39,39 @@ export function setDailyTemplate(weekdays: readonly Weekday[], id: string | null
   ]);
 }
 
-function templateFor(date: string) {
-  const id = preferencesIn(deviceStore().snapshot.tables)?.dailyTemplateIds[weekdayOf(date)];
-  return id ? templateEntry(id) : undefined;
+function templateIdFor(date: string): string | undefined {
+  const { tables } = deviceStore().snapshot;
+  const id = preferencesIn(tables)?.dailyTemplateIds[weekdayOf(date)];
+  return id && !tables.ownTemplate.get(id)?.deletedAt ? id : undefined;
 }
 
-/** The paper of the template that the day starts from, if it has one. */
+/** The paper of the template that the day starts from, as far as it is known without waiting. */
 export function dailyPaper(date: string): Background | undefined {
-  const template = templateFor(date);
-  return template && (builtInTemplate(template.id)?.content.pages[0]?.background ?? template.paper);
+  const id = templateIdFor(date);
+  return id ? (builtInTemplate(id)?.content.pages[0]?.background ?? templateEntry(id)?.paper) : undefined;
 }
 
 async function dailyElements(date: string): Promise<PageElement[]> {
-  const template = templateFor(date);
+  const id = templateIdFor(date);
   const pageId = dayPageId(accountId(), date);
-  const page = template && (await readTemplate(template.id)).pages[0];
+  const page = id && (await readTemplate(id)).pages[0];
   return page ? dayElementsFrom(page, pageId, datingFor(date)) : [];
 }
+
+const repapering = (page: Page, date: string) =>
+  changing('page', page, { background: dailyPaper(date) ?? page.background });
 
 /** Gives a page that this device has just made its template. Another device's doing the same adds nothing. */
 export async function seedDay(date: string): Promise<void> {
   const store = deviceStore();
-  await store.commit((await dailyElements(date)).map((element) => ensuring('element', element)));
+  const knewPaper = dailyPaper(date) !== undefined;
+  const elements = await dailyElements(date);
+  // A new device learns a published template's paper only by fetching it.
+  const page = !knewPaper && untouchedDayPage(date);
+  await store.commit([
+    ...(page ? [repapering(page, date)] : []),
+    ...elements.map((element) => ensuring('element', element)),
+  ]);
 }
 
 /** The day's page, if nothing has been put on it or filled in. */
@@ -79,7 +90,7 @@ export async function restartDay(date: string): Promise<void> {
     elements.filter(({ id }) => !others.some((other) => other.id === id));
   commitWithUndo(
     [
-      changing('page', page, { background: dailyPaper(date) ?? page.background }),
+      repapering(page, date),
       ...without(present, wanted).map((element) => removing('element', element)),
       ...without(wanted, present).map((element) => adding('element', element)),
     ],

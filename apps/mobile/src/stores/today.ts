@@ -6,11 +6,12 @@ import {
   ensuringVisit,
   freshDayPage,
   localDate,
-  type Edit,
 } from '@junk-journal/rules';
 import { create } from 'zustand';
+import { notify } from '@/components/ui/notify';
 import { deviceTimeZone } from '@/lib/locale';
 import { accountId, deviceStore, readNote, writeNote } from './account';
+import { dailyPaper, seedDay } from './daily-template';
 import { useSession } from './session';
 import { useSync } from './sync';
 
@@ -24,10 +25,17 @@ const useClock = create(readClock);
 export const useToday = (): string => useClock((clock) => clock.today);
 export const useTimeZone = (): string | null => useClock((clock) => clock.timeZone);
 
-/** A new day's page and what it starts with. Only a page that the user `asked` for overrides a deletion. */
-function newDayEdits(date: string, { asked }: { asked: boolean }): Edit[] {
-  const page = freshDayPage(accountId(), date, deviceStore().snapshot.tables.page.values());
-  return [asked ? addingPage(page, 'date') : ensuring('page', page, 'date')];
+/** Makes a day's page, from its template. Only a page that the user `asked` for overrides a deletion. */
+function startDay(date: string, { asked }: { asked: boolean }): void {
+  const [userId, store] = [accountId(), deviceStore()];
+  const blank = freshDayPage(userId, date, store.snapshot.tables.page.values());
+  if (store.snapshot.tables.page.has(blank.id)) return;
+  const page = { ...blank, background: dailyPaper(date) ?? blank.background };
+  void store.commit([
+    ...ensuringDailyRecords(userId),
+    asked ? addingPage(page, 'date') : ensuring('page', page, 'date'),
+  ]);
+  seedDay(date).catch(() => notify('Your daily template could not be fetched, so the page starts blank'));
 }
 
 /** A returning user's new device pulls first, or it would start the day on the wrong paper. */
@@ -40,12 +48,11 @@ function isAwaitingHistory(): boolean {
 export function visitToday(): void {
   const [userId, clock] = [accountId(), readClock()];
   const needsPage = readNote(PAGED_NOTE) !== clock.today && !isAwaitingHistory();
-  void deviceStore().commit([
-    ...ensuringDailyRecords(userId),
-    ensuringVisit(userId, clock.today),
-    ...(needsPage ? newDayEdits(clock.today, { asked: false }) : []),
-  ]);
-  if (needsPage) writeNote(PAGED_NOTE, clock.today);
+  void deviceStore().commit([...ensuringDailyRecords(userId), ensuringVisit(userId, clock.today)]);
+  if (needsPage) {
+    startDay(clock.today, { asked: false });
+    writeNote(PAGED_NOTE, clock.today);
+  }
   useClock.setState(clock);
 }
 
@@ -54,7 +61,7 @@ export function ensureDayPage(date: string = localDate()): string {
   const [userId, store] = [accountId(), deviceStore()];
   const id = dayPageId(userId, date);
   const page = store.snapshot.tables.page.get(id);
-  if (!page) void store.commit([...ensuringDailyRecords(userId), ...newDayEdits(date, { asked: true })]);
+  if (!page) startDay(date, { asked: true });
   else if (page.deletedAt) void store.commit([addingPage(page, 'date')]);
   return id;
 }

@@ -68,7 +68,14 @@ export function AddPageSheet({ journal, onClose, ...first }: AddPageSheetProps) 
     <Sheet
       title="Add pages"
       onClose={onClose}
-      footer={<Button label={progress ?? action} busy={progress !== undefined} onPress={() => void add()} />}
+      footer={
+        <Button
+          label={progress ?? action}
+          busy={progress !== undefined}
+          disabled={source.isUndecided?.(choices)}
+          onPress={() => void add()}
+        />
+      }
     >
       <View style={styles.form}>
         <LandingPreview pages={pages} {...landing} />

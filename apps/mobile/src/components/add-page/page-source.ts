@@ -3,6 +3,7 @@ import type { PageDraft } from '@junk-journal/rules';
 import type { ComponentType } from 'react';
 import type { PhotoProgress } from '@/components/photos/pick-photos';
 import type { IconName } from '@/components/ui';
+import type { TemplateChoice } from '@/stores/template-use';
 import type { Landing } from './landing';
 
 /** What the user has chosen in the sheet. Each source reads the part that it offers. */
@@ -11,6 +12,7 @@ export interface Choices {
   count: number;
   /** The index of the page to duplicate. */
   original: number;
+  template?: TemplateChoice;
 }
 
 export interface SourceSetting {
@@ -29,6 +31,8 @@ export interface PageSource {
   label: string;
   icon: IconName;
   needsPages?: boolean;
+  /** True while there is still something to choose. */
+  isUndecided?(choices: Choices): boolean;
   Options: ComponentType<SourceOptionsProps>;
   /** Where its pages land and how many there will be, as far as is known before the button is pressed. */
   landing(setting: SourceSetting): Landing;

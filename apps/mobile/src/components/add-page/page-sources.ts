@@ -2,8 +2,10 @@ import { PAGE_SIZE, type Background } from '@junk-journal/records';
 import { freshElement, type PageDraft } from '@junk-journal/rules';
 import { photoContent } from '@/components/photos/photo-content';
 import { pickPhotos, type KeptPhoto } from '@/components/photos/pick-photos';
+import { TemplateOptions } from '@/components/templates/TemplateOptions';
 import { newId } from '@/lib/ids';
 import { draftOf } from '@/stores/page-actions';
+import { draftsFrom } from '@/stores/template-use';
 import { BlankOptions } from './BlankOptions';
 import { DuplicateOptions } from './DuplicateOptions';
 import { spreadLanding } from './landing';
@@ -29,6 +31,14 @@ export const PAGE_SOURCES = {
     Options: BlankOptions,
     landing: ({ index, choices }) => ({ index, count: choices.count }),
     drafts: async ({ choices }) => blankPages(choices.count, choices.paper),
+  },
+  template: {
+    label: 'Template',
+    icon: 'reader-outline',
+    Options: TemplateOptions,
+    isUndecided: ({ template }) => !template,
+    landing: ({ index, choices }) => ({ index, count: choices.count }),
+    drafts: async ({ choices: { template, count } }) => (template ? draftsFrom(template, count) : []),
   },
   spread: {
     label: 'Spread',

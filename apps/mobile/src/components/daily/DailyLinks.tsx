@@ -1,4 +1,5 @@
 import { dailyJournalId } from '@junk-journal/rules';
+import { DailyTemplateRow } from '@/components/templates/DailyTemplateRow';
 import { Card, Icon, Row } from '@/components/ui';
 import { openJournal } from '@/lib/navigation';
 import { accountId } from '@/stores/account';
@@ -13,6 +14,7 @@ export function DailyLinks() {
         trailing={<Icon name="chevron-forward" size={18} colour="secondaryText" />}
         onPress={() => openJournal(dailyJournalId(accountId()))}
       />
+      <DailyTemplateRow />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { usePagePainting } from '@/components/page-view/use-page-painting';
 import { SyncService } from '@/components/sync/SyncService';
 import { useKeptLibraryFiles } from '@/stores/library-files';
 import { useReceiptRetries } from '@/stores/billing';
+import { useKeptTemplates } from '@/stores/template-content';
 
 /** What runs for as long as somebody is signed in, whichever screen shows. */
 export function SignedInServices() {
@@ -11,6 +12,7 @@ export function SignedInServices() {
   useReminders();
   usePagePainting();
   useKeptLibraryFiles();
+  useKeptTemplates();
   useReceiptRetries();
   return <SyncService />;
 }

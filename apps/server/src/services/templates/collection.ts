@@ -1,11 +1,11 @@
 import { BUILT_IN_TEMPLATES, builtInTemplate, createTemplateSearch } from '@junk-journal/catalogue';
 import type { Template, TemplateContent, TemplateQuery } from '@junk-journal/records';
-import { hasPremium } from '@junk-journal/rules';
 import { and, desc, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { likes, templates, type UserRow } from '../../db/schema';
 import { sha256 } from '../../lib/hash';
 import { HttpProblem, notFound } from '../../lib/problems';
+import { toUser } from '../accounts';
 
 /** A listing carries no content above this; it is read one template at a time. */
 const LISTED_CONTENT_BYTES = 200_000;
@@ -66,8 +66,7 @@ const withLikes = (db: Db, viewer: UserRow | null, where: SQL | undefined) =>
 type CountedRow = Awaited<ReturnType<typeof withLikes>>[number];
 
 export const mayUse = (viewer: UserRow | null, { isPremium }: Pick<Template, 'isPremium'>): boolean =>
-  !isPremium ||
-  (viewer !== null && hasPremium({ ...viewer, premiumUntil: viewer.premiumUntil?.toISOString() ?? null }));
+  !isPremium || (viewer !== null && toUser(viewer).isPremium);
 
 export async function contentOf(db: Db, id: string): Promise<TemplateContent> {
   const builtIn = builtInTemplate(id);

@@ -1,8 +1,10 @@
 import type { Page } from '@junk-journal/records';
 import { useState } from 'react';
 import { ExportSheet } from '@/components/export/ExportSheet';
+import { SaveTemplateSheet } from '@/components/templates/SaveTemplateSheet';
+import { UnderlayPicker } from '@/components/templates/UnderlayPicker';
 import { Menu, type MenuItem } from '@/components/ui';
-import { paste, selectAll, setSelectingSeveral, setTool, useEditor } from '@/stores/editor';
+import { finishText, paste, selectAll, setSelectingSeveral, setTool, useEditor } from '@/stores/editor';
 
 interface PageMenuProps {
   visible: boolean;
@@ -20,9 +22,13 @@ function selectSeveral(): void {
 
 export function PageMenu({ page, turns, ...menu }: PageMenuProps) {
   const canPaste = useEditor((editor) => editor.canPaste);
-  const [sheet, setSheet] = useState<'export'>();
+  const [sheet, setSheet] = useState<'export' | 'underlay' | 'save'>();
   const isBlank = page.elementCount === 0;
   const closeSheet = () => setSheet(undefined);
+  function saveAsTemplate() {
+    finishText();
+    setSheet('save');
+  }
   return (
     <>
       <Menu
@@ -37,10 +43,18 @@ export function PageMenu({ page, turns, ...menu }: PageMenuProps) {
             onPress: selectSeveral,
           },
           { label: 'Select all', icon: 'checkmark-done-outline', disabled: isBlank, onPress: selectAll },
+          {
+            label: 'Put a template under this page',
+            icon: 'reader-outline',
+            onPress: () => setSheet('underlay'),
+          },
+          { label: 'Save as template', icon: 'bookmark-outline', onPress: saveAsTemplate },
           ...turns,
         ]}
       />
       <ExportSheet pages={[page]} visible={sheet === 'export'} onClose={closeSheet} />
+      {sheet === 'underlay' && <UnderlayPicker page={page} onClose={closeSheet} />}
+      {sheet === 'save' && <SaveTemplateSheet page={page} onClose={closeSheet} />}
     </>
   );
 }

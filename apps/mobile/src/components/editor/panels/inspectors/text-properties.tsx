@@ -3,6 +3,7 @@ import { colord } from 'colord';
 import { StyleSheet, View } from 'react-native';
 import { COLOUR_PALETTES } from '@/components/pickers/colour-palettes';
 import { PreviewSlider } from '@/components/pickers/PreviewSlider';
+import { DateFieldChoice } from '@/components/templates/DateFieldChoice';
 import { Button } from '@/components/ui';
 import { editText } from '@/stores/editor';
 import { space } from '@/theme';
@@ -35,9 +36,10 @@ const setWidth = restyle('text', (width: number) => ({ width, hugsText: false })
 const setHugging = restyle('text', (hugsText: boolean) => ({ hugsText }));
 
 export function textProperties(
-  { id, payload: text }: ElementOf<'text'>,
+  element: ElementOf<'text'>,
   { paper, canEdit }: { paper: string; canEdit: boolean },
 ): (Property | false)[] {
+  const { id, payload: text } = element;
   const setBacking = restyle('text', (backing: string | null, { colour }) => ({
     backing,
     colour: legibleOn(backing ?? paper, colour),
@@ -48,6 +50,11 @@ export function textProperties(
     { label: 'Font', icon: 'text', control: <FontChoice value={text.font} onChange={setFont.onChange} /> },
     sliderProperty('Size', 'resize-outline', { value: text.size, min: 16, max: 240, ...setSize }),
     colourProperty('Colour', { value: text.colour, ...setColour }),
+    (text.text === '' || text.dateField !== undefined) && {
+      label: 'Date',
+      icon: 'calendar-outline',
+      control: <DateFieldChoice text={element} />,
+    },
     {
       label: 'Align',
       icon: <AlignIcon align={text.align} />,
@@ -72,7 +79,7 @@ export function textProperties(
             compact
             variant="tinted"
             label="Fit"
-            disabled={text.hugsText}
+            disabled={text.hugsText || text.dateField !== undefined}
             onPress={() => setHugging.onChange(true)}
           />
         </View>
