@@ -21,8 +21,8 @@ export function editJournal(shown: Journal, details: JournalDetails): void {
 }
 
 export async function duplicateJournal(journalId: string): Promise<void> {
-  if (!journalFits()) return;
   const { journal, pages } = readJournal(journalId);
+  if (!journalFits(pages.length)) return;
   const drafts = await Promise.all(pages.map(draftOf));
   commitWithinLimits(duplicatingJournal(journal, drafts, newId), `${journal.title} duplicated`);
 }

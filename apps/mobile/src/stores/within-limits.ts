@@ -27,7 +27,8 @@ export const actionFits = (action: readonly Edit[]): boolean =>
   clears(limitExceededBy(tables(), action, isPremium()));
 
 // These two ask ahead, so that nobody fills in a form or picks photos for nothing.
-export const journalFits = (): boolean => clears(limitOnJournals(tables(), 1, isPremium()));
+export const journalFits = (pageCount = 0): boolean =>
+  clears(limitOnJournals(tables(), 1, isPremium()) ?? limitOnPages(tables(), '', pageCount, isPremium()));
 export const pagesFit = (journalId: string, count: number): boolean =>
   clears(limitOnPages(tables(), journalId, count, isPremium()));
 

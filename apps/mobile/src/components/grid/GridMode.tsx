@@ -71,7 +71,7 @@ export function GridMode({ journal, pages, index, bar, onTask, onAdd }: GridMode
           onSelect={() => select(new Set())}
         />
       )}
-      <View style={styles.desk} onLayout={onLayout}>
+      <View testID="grid-desk" style={styles.desk} onLayout={onLayout}>
         {pages.length === 0 ? (
           <EmptyState
             icon="documents-outline"

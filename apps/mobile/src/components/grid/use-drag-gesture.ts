@@ -1,11 +1,18 @@
 import type { Point } from '@junk-journal/canvas';
 import { useEffect } from 'react';
 import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
-import { clamp, scrollTo, useFrameCallback, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  clamp,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { holdScrollingWhile } from '@/lib/scroll-hold';
 import { duration } from '@/theme';
-import { edgeSpeed, slotAt, slotOrigin, type GridLayout, type Lifted } from './grid-layout';
+import { slotAt, slotOrigin, type GridLayout, type Lifted } from './grid-layout';
+import { useEdgeScroll } from './use-edge-scroll';
 import type { GridScroll } from './use-grid-scroll';
 
 /** `held` is a lift that was let go without having moved. */
@@ -31,7 +38,6 @@ interface Grip extends Lifted {
 const HOLD_MS = 280;
 const MOUSE_SLOP = 5;
 const STILL_WITHIN = 10;
-const LONGEST_FRAME_MS = 64;
 
 /** The finger's side of a drag. All of it runs on the UI thread; React hears only of the lift and the letting go. */
 export function useDragGesture({
@@ -43,12 +49,11 @@ export function useDragGesture({
   onLift,
   onLetGo,
 }: DragSetting) {
-  const { scroller, offset, furthest } = scroll;
+  const { offset } = scroll;
   const grip = useSharedValue<Grip | null>(null);
   const touchedAt = useSharedValue<Point>({ x: 0, y: 0 });
   const finger = useSharedValue<Point>({ x: 0, y: 0 });
   const hasMoved = useSharedValue(false);
-  const secondsAtEdge = useSharedValue(0);
   const target = useSharedValue(0);
   const stackX = useSharedValue(0);
   const stackY = useSharedValue(0);
@@ -101,24 +106,22 @@ export function useDragGesture({
     scheduleOnRN(onLetGo, finished ? ending : 'cancelled', target.get());
   };
 
-  const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    if (!grip.get() || !hasMoved.get()) return;
-    const seconds = Math.min(timeSincePreviousFrame ?? 16, LONGEST_FRAME_MS) / 1000;
-    const speed = edgeSpeed(finger.get().y, layout.viewportHeight, secondsAtEdge.get());
-    secondsAtEdge.set(speed === 0 ? 0 : secondsAtEdge.get() + seconds);
-    if (speed !== 0) {
-      offset.set(clamp(offset.get() + speed * seconds, 0, furthest));
-      scrollTo(scroller, 0, offset.get(), false);
-    }
-    // Also when still: a mouse's wheel moves the grid under the pointer.
-    aim();
-  }, false);
-  useEffect(() => edgeScroll.setActive(isCarrying), [edgeScroll, isCarrying]);
+  const fingerY = useDerivedValue(() => (grip.get() && hasMoved.get() ? finger.get().y : null));
+  useEdgeScroll(scroll, layout.viewportHeight, fingerY, isCarrying);
+  // The grid also moves under a still finger: at an edge, or by a mouse's wheel.
+  useAnimatedReaction(
+    () => offset.get(),
+    () => aim(),
+  );
   useEffect(() => holdScrollingWhile(() => grip.get() !== null), [grip]);
 
-  const dragging = (pan: PanGesture) =>
+  const dragging = (pan: PanGesture, pointers: PointerType[]) =>
     pan
       .maxPointers(1)
+      .onTouchesDown(({ pointerType }, state) => {
+        'worklet';
+        if (!pointers.includes(pointerType)) state.fail();
+      })
       .onBegin(({ x, y }) => {
         'worklet';
         touchedAt.set({ x, y });
@@ -131,11 +134,13 @@ export function useDragGesture({
         letGo(finished);
       });
 
-  const afterHold = dragging(Gesture.Pan().withTestId('hold-and-drag').activateAfterLongPress(HOLD_MS));
-  const byMouse = dragging(Gesture.Pan().minDistance(MOUSE_SLOP)).onTouchesDown(({ pointerType }, state) => {
-    'worklet';
-    if (pointerType !== PointerType.MOUSE) state.fail();
-  });
+  // Listed, because a browser's Enter key counts as a pointer too.
+  const holders = [PointerType.TOUCH, PointerType.STYLUS, PointerType.MOUSE];
+  const afterHold = dragging(
+    Gesture.Pan().withTestId('hold-and-drag').activateAfterLongPress(HOLD_MS),
+    holders,
+  );
+  const byMouse = dragging(Gesture.Pan().minDistance(MOUSE_SLOP), [PointerType.MOUSE]);
 
   return {
     gesture: Gesture.Race(afterHold, byMouse),

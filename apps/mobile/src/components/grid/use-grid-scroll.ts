@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type Animated from 'react-native-reanimated';
 import { clamp, useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
@@ -17,13 +18,20 @@ export function useGridScroll(layout: GridLayout, pageCount: number, openAt: num
   const [topSlot, setTopSlot] = useState(Math.max(0, openAt - Math.floor((rowsInView - 1) / 2) * columns));
   const furthest = Math.max(0, contentHeight(layout, pageCount) - viewportHeight);
 
-  const onScroll = useAnimatedScrollHandler(({ contentOffset: { y } }) => {
+  const onScroll = useAnimatedScrollHandler(({ contentOffset: { y }, layoutMeasurement }) => {
+    // A browser takes a covered screen out of the layout, where it reads as scrolled to the top.
+    if (layoutMeasurement.height === 0) return;
     offset.set(y);
     const slot = Math.max(0, Math.floor(y / rowHeight)) * columns;
     if (slot === reportedSlot.get()) return;
     reportedSlot.set(slot);
     scheduleOnRN(setTopSlot, slot);
   });
+
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) scroller.current?.scrollTo({ y: offset.get(), animated: false });
+  }, [isFocused, scroller, offset]);
 
   const keepTopRow = useEffectEvent(() => {
     scroller.current?.scrollTo({

@@ -1,4 +1,5 @@
 import type { Page } from '@junk-journal/records';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { PageThumbnail } from '@/components/page-view';
@@ -26,11 +27,14 @@ export function SpreadStrip({ pages, spread, width, onChoose }: SpreadStripProps
   const [startAt] = useState(Math.max(0, centred - Math.floor(inView / 2)));
 
   const lastCentred = useRef(centred);
+  // The editor turns pages while this screen is covered, when a browser cannot scroll it.
+  const isFocused = useIsFocused();
   useEffect(() => {
+    if (!isFocused) return;
     const animated = Math.abs(centred - lastCentred.current) === 1;
     lastCentred.current = centred;
     list.current?.scrollToOffset({ offset: Math.max(0, (centred + 0.5) * STEP - width / 2), animated });
-  }, [centred, width]);
+  }, [centred, width, isFocused]);
 
   return (
     <FlatList

@@ -1,14 +1,13 @@
 import { LIMITS, type Journal } from '@junk-journal/records';
 import { useState } from 'react';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { Button, Confirm, Menu, notifyError } from '@/components/ui';
-import { counted } from '@/lib/counted';
+import { Confirm, Menu, notifyError } from '@/components/ui';
 import { deleteJournal, duplicateJournal } from '@/stores/journal-actions';
 import { useShelvedJournals } from '@/stores/journal-pages';
-import { usePremium } from '@/stores/session';
 import { journalFits } from '@/stores/within-limits';
 import { JournalSheet } from './JournalSheet';
 import { JournalShelf } from './JournalShelf';
+import { ShelfBar } from './ShelfBar';
 
 type Task = { kind: 'new' } | { kind: 'options' | 'rename' | 'cover' | 'delete'; journal: Journal };
 
@@ -17,15 +16,10 @@ export function JournalLibrary() {
   const [task, setTask] = useState<Task>();
   const close = () => setTask(undefined);
   const startJournal = () => journalFits() && setTask({ kind: 'new' });
-  const count = journals.filter(({ isDaily }) => !isDaily).length;
-  const subtitle = usePremium() ? counted(count, 'journal') : `${count} of ${LIMITS.freeJournals} journals`;
 
   return (
-    <TabScreen
-      title="Library"
-      subtitle={subtitle}
-      actions={<Button compact icon="add" label="New journal" onPress={startJournal} />}
-    >
+    <TabScreen title="Library">
+      <ShelfBar journals={journals} onCreate={startJournal} />
       <JournalShelf
         journals={journals}
         onCreate={startJournal}

@@ -5,7 +5,7 @@ import { haptics } from '@/lib/haptics';
 import { openJournal } from '@/lib/navigation';
 import { useIsOnlyOnDevice } from '@/stores/sync';
 import { space, TOUCH_TARGET } from '@/theme';
-import { HELD_BACK, HeldBackMark } from './HeldBackMark';
+import { HeldBackMark } from './HeldBackMark';
 import { JournalCover } from './JournalCover';
 import { usePageCountLabel } from './page-count';
 
@@ -22,7 +22,6 @@ export function JournalTile({ journal, width, onOptions }: JournalTileProps) {
     <View style={{ width }}>
       <Touchable
         testID="journal-tile"
-        aria-label={[journal.title, pageCount, ...(heldBack ? [HELD_BACK] : [])].join(', ')}
         onPress={() => openJournal(journal.id)}
         onLongPress={() => {
           haptics.lift();

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { haptics } from '@/lib/haptics';
 
@@ -6,7 +7,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** Anything that can be tapped: it shrinks a little and ticks. */
-export function Touchable({ style, onPress, disabled, ...props }: TouchableProps) {
+export function Touchable({ style, onPress, onLongPress, disabled, ...props }: TouchableProps) {
+  const wasHeld = useRef(false);
   return (
     <Pressable
       role="button"
@@ -15,6 +17,15 @@ export function Touchable({ style, onPress, disabled, ...props }: TouchableProps
         haptics.tick();
         onPress?.(event);
       }}
+      {...(onLongPress && {
+        onLongPress(event) {
+          wasHeld.current = true;
+          onLongPress(event);
+        },
+        onTouchStart: () => (wasHeld.current = false),
+        // A browser may still count the hold as a tap, and click whatever has opened under the finger.
+        onTouchEnd: (event) => wasHeld.current && event.preventDefault(),
+      })}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />
