@@ -1,5 +1,5 @@
 import { assetSchema, type Asset } from '@junk-journal/records';
-import records from './starter.json';
+import records from './starter.json' with { type: 'json' };
 
 /** The assets whose pictures ship inside the app. `pnpm starter` writes them from `art/starter-slugs.ts`. */
 export const STARTER_ASSETS: readonly Asset[] = assetSchema.array().parse(records);
