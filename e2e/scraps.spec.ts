@@ -125,8 +125,9 @@ test(
     await fingers.down(at(0.75, 0.1));
     for (const corner of [at(0.95, 0.9), at(0.55, 0.9)]) await fingers.moveTo([corner]);
     await fingers.up();
-    await button(page, 'Close').tap();
-    await button(page, 'Keep cutting').tap();
+    // Chromium swallows a tap that closely follows a swipe, but not a click.
+    await button(page, 'Close').click();
+    await button(page, 'Keep cutting').click();
     await button(page, 'Save').tap();
     const [triangle] = await picturesNamed(account, 'Cut-out', 1);
     expect([triangle.at(0.5, 0.6), triangle.at(0.1, 0.1)[3]]).toEqual([[0x20, 0x40, 0xc0, 255], 0]);
@@ -138,7 +139,7 @@ test(
     await corner.hover({ trial: true });
     const frame = await page.getByTestId('crop-frame').boundingBox();
     await fingers.drag(await centreOf(corner), { x: frame.x + frame.width * 0.4, y: frame.y });
-    await button(page, 'Apply crop').tap();
+    await button(page, 'Apply crop').click();
     await choose(page, 'Whole');
     await choose(page, 'Torn edge');
     await button(page, 'Save').tap();

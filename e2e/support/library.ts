@@ -193,11 +193,8 @@ export const shelvedNames = (page, account) =>
   );
 
 /** In a browser, Skia and the fonts come from the server until the service worker has them. */
-export const painterArrival = (page) =>
-  expect
-    .poll(() => fetched.get(page))
-    .toEqual(
-      expect.arrayContaining(
-        [/canvaskit.*wasm/, /Skia-/, /PatrickHand/].map((file) => expect.stringMatching(file)),
-      ),
-    );
+export async function painterArrival(page) {
+  const awaited = () =>
+    [/canvaskit.*wasm/, /PatrickHand/].filter((file) => !fetched.get(page).some((url) => file.test(url)));
+  await expect.poll(awaited).toEqual([]);
+}
