@@ -206,9 +206,9 @@ export class DeviceStore {
   private changesFor(action: readonly Edit[]): PendingChange[] {
     const { tables, queue } = this.snapshot;
     const at = (this.parts.now?.() ?? new Date()).toISOString();
-    // A queued change can hide what was pulled after it. A held move hides the page that is still in its old journal.
-    const oldest = queue.find(({ change, refusal }) => !refusal || change.body.type === 'move');
-    const seen = oldest?.change.seen ?? this.confirmed.seen;
+    // A queued change can hide what was pulled after it, and a held move hides a page from its old journal.
+    const oldest = queue.find(({ refusal }) => !refusal);
+    const oldestForJournal = queue.find(({ change, refusal }) => !refusal || change.body.type === 'move');
     const versions = new Map<string, number>();
     return action.flatMap((edit) => {
       const target = targetOf(edit);
@@ -217,6 +217,7 @@ export class DeviceStore {
       // Two edits of one record in an action need rising versions, or their ids would settle the order.
       const version = (versions.get(entityId) ?? versioned?.version ?? 0) + 1;
       versions.set(entityId, version);
+      const seen = (entity === 'journal' ? oldestForJournal : oldest)?.change.seen ?? this.confirmed.seen;
       return bodiesFor(edit, this.snapshot).map((body) => {
         const op = body.type === 'remove' ? 'delete' : 'upsert';
         return {

@@ -4,6 +4,7 @@ import { localDate } from '@junk-journal/rules';
 import { BATCH_LENGTH, firstBatch } from './batches';
 import { overtaken, releasable } from './held';
 import type { OutboxParts } from './parts';
+import { isAnySpared } from './spared';
 
 const SHORTEST_BATCH_LENGTH = 10_000;
 /** Refusals of a whole push that blame what it held, not the connection. */
@@ -94,10 +95,13 @@ export class Exchange {
   }
 
   private async dropAccepted(): Promise<void> {
-    const { store, onKeptBoth } = this.parts;
-    if (this.accepted.size > 0)
-      await store.drop([...this.accepted, ...overtaken(store.snapshot.queue, this.accepted)]);
+    const { store, onKeptBoth, onSpared } = this.parts;
+    if (this.accepted.size === 0) return;
+    const { queue } = store.snapshot;
+    const merged = queue.flatMap(({ change }) => (this.accepted.has(change.id) ? change : []));
+    await store.drop([...this.accepted, ...overtaken(queue, this.accepted)]);
     this.accepted.clear();
+    if (await isAnySpared(store, merged)) onSpared?.();
     if (this.keptBothOn.size > 0) onKeptBoth?.([...this.keptBothOn]);
     this.keptBothOn.clear();
   }

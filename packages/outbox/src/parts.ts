@@ -15,4 +15,6 @@ export interface OutboxParts {
   onUser?(user: User): void;
   /** Hears of the holders where a conflict left two versions of an element, once both are on the device. */
   onKeptBoth?(holderIds: string[]): void;
+  /** Hears that something deleted here has come back, because another device had worked on it. */
+  onSpared?(): void;
 }

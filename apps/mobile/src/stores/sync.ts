@@ -41,6 +41,7 @@ export function startSync(token: string): () => void {
     timezone: () => getCalendars()[0]?.timeZone ?? undefined,
     onUser: refreshUser,
     onKeptBoth: tellOfKeptBoth,
+    onSpared: () => notify('Something you deleted is back, because another device had newer work in it'),
   });
   outbox = started;
   useSync.setState(started.state.getState());

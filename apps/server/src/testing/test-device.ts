@@ -32,17 +32,18 @@ export async function openTestDevice(backend: OutboxParts['backend'], parts: Par
     sha256: async (bytes) => sha256(bytes),
     ...parts,
   });
-  const keptBothOn: string[] = [];
+  const told = { keptBothOn: [] as string[], spared: 0 };
   const outbox = createOutbox({
     store,
     backend,
     fileOf: (key) => store.pictures.read(key),
-    onKeptBoth: (holderIds) => keptBothOn.push(...holderIds),
+    onKeptBoth: (holderIds) => told.keptBothOn.push(...holderIds),
+    onSpared: () => told.spared++,
   });
   return {
     store,
     outbox,
-    keptBothOn,
+    told,
     /** Rejects unless a whole pass gets through. */
     async sync(): Promise<void> {
       await outbox.syncNow();

@@ -53,7 +53,7 @@ describe.each(ORDERS)('two devices that reconnect %s', (_, reconnect) => {
     await retype(b, page.id, 'first', 'from B');
     await reconnect(a, b);
     for (const device of [a, b]) expect(await wordsOn(device, page.id)).toEqual(['from A', 'from B']);
-    expect([...a.keptBothOn, ...b.keptBothOn]).toEqual([page.id]);
+    expect([...a.told.keptBothOn, ...b.told.keptBothOn]).toEqual([page.id]);
   });
 
   it('merge a move with a new text, and give a field to the higher version', async () => {
@@ -127,6 +127,22 @@ describe.each(ORDERS)('two devices that reconnect %s', (_, reconnect) => {
 });
 
 describe('the merge', () => {
+  it('says that a delete was overruled, and only then', async () => {
+    const { a, b, page, text } = await twoDevices(server);
+    const deletion = [removing('page', page)];
+    await a.store.commit(deletion);
+    await a.store.undo(deletion);
+    await retype(b, page.id, 'first', 'unseen');
+    await syncInTurn(a, b);
+    expect(a.told.spared).toBe(0);
+    for (const spared of [1, 1]) {
+      await a.store.commit([removing('element', text)]);
+      await a.sync();
+      expect(a.told.spared).toBe(spared);
+    }
+    expect(await wordsOn(a, page.id)).toEqual([]);
+  });
+
   it('makes one copy, however many writes of two chains arrive unseen', async () => {
     const { account, a, b, page } = await twoDevices(server);
     const backend = backendOver(account.call);

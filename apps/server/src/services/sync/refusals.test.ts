@@ -78,7 +78,7 @@ describe('the limits', () => {
   });
 
   it('keep a page whose move was refused out of its old journal’s delete', async () => {
-    const { account, b, journal } = await overThePageLimit();
+    const { account, a, b, journal, page } = await overThePageLimit();
     const source = sampleJournal(account.user.id);
     const mover = samplePage(source.id);
     await b.store.commit([adding('journal', source), addingPage(mover, 'end')]);
@@ -90,6 +90,13 @@ describe('the limits', () => {
     await b.store.commit([removing('journal', source)]);
     await b.sync();
     expect(b.store.snapshot.tables.journal.get(source.id).deletedAt).toBeNull();
+
+    // The held move does not stop the delete that makes room, whoever worked on that page since.
+    await retype(a, page.id, 'first', 'later');
+    await syncInTurn(a, b);
+    await b.store.commit([removing('page', page)]);
+    await b.sync();
+    expect(b.store.snapshot.tables.page.get(page.id).deletedAt).not.toBeNull();
   });
 
   it('refuse new content in a full account, but not a delete', async () => {
