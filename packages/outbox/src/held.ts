@@ -65,12 +65,19 @@ export function releasable({ queue, tables }: Snapshot, premium: boolean): Set<s
   return new Set(freed.flatMap(({ changeIds }) => changeIds));
 }
 
-/** Held changes that an accepted later move or delete of the same record has made pointless. */
+/** What a change settles about its record. Of two that settle the same thing, the later one counts. */
+const SETTLES: Partial<Record<PendingChange['body']['type'], string>> = {
+  add: 'existence',
+  remove: 'existence',
+  move: 'place',
+};
+
+/** Held changes that an accepted later one has made pointless, and which would undo it if they were sent after it. */
 export function overtaken(queue: readonly QueuedChange[], accepted: ReadonlySet<string>): string[] {
-  const laterAccepted = new Set<string>();
+  const settled = new Set<string>();
   return [...queue].reverse().flatMap(({ change: { id, entityId, body }, refusal }) => {
-    if (accepted.has(id)) laterAccepted.add(`${body.type} ${entityId}`);
-    const overtaker = body.type === 'move' ? 'move' : 'remove';
-    return refusal && laterAccepted.has(`${overtaker} ${entityId}`) ? id : [];
+    const matter = SETTLES[body.type] && `${SETTLES[body.type]} of ${entityId}`;
+    if (matter && accepted.has(id)) settled.add(matter);
+    return matter && refusal && settled.has(matter) ? id : [];
   });
 }

@@ -7,8 +7,10 @@ import {
   hasUnseenWork,
   isWork,
   outranks,
+  predatesAddition,
   restores,
   THE_MERGE,
+  withAddition,
   withoutRemoval,
   withRemoval,
   withStamp,
@@ -106,7 +108,8 @@ function mergeWrite(merge: Merge, record: PageElement, replaces: string[]): Slot
       ? outranks(change, slot.provenance.stamps?.payload)
       : !written.seeded;
   const [winner, loser] = wins ? [written, slot.record] : [slot.record, written];
-  const main = wins ? taken() : { ...slot, provenance: worked(merge, slot.provenance) };
+  // The author's device goes on showing a write that lost, and has not seen the winner in its place.
+  const main = wins ? taken() : { ...slot, provenance: withWork(slot.provenance, THE_MERGE, merge.seq) };
   return ownCopy || isWorthKeeping(loser, winner) ? withCopy(merge, main, loser, ownCopy) : [main];
 }
 
@@ -135,11 +138,15 @@ export function mergeElement(
     case 'ensure':
       return stored ? [] : [{ ...slot, record: body.record as PageElement }];
     case 'add':
-      return mergeAdd(merge, body.record as PageElement);
+      return mergeAdd(
+        { ...merge, slot: { ...slot, provenance: withAddition(slot.provenance, change) } },
+        body.record as PageElement,
+      );
     case 'write':
       return mergeWrite(merge, body.record, body.replaces);
     case 'remove':
       if (!isLiveSlot(slot) || hasUnseenWork(slot.provenance, change)) return [];
+      if (predatesAddition(slot.provenance, change)) return [];
       return [{ ...slot, provenance: withRemoval(slot.provenance, change, seq) }];
     default:
       return mergeFields(merge);

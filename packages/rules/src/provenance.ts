@@ -73,6 +73,13 @@ const isUnseen = (mark: Mark, change: PendingChange) =>
 export const hasUnseenWork = ({ work = [] }: Provenance, remove: PendingChange): boolean =>
   work.some((mark) => isUnseen(mark, remove));
 
+/** Notes an `add`, so that a delete which was written before it and arrives after it takes nothing. */
+export const withAddition = (provenance: Provenance, add: PendingChange): Provenance =>
+  outranks(add, provenance.stamps?.addition) ? withStamp(provenance, 'addition', add) : provenance;
+
+export const predatesAddition = ({ stamps }: Provenance, remove: PendingChange): boolean =>
+  !outranks(remove, stamps?.addition);
+
 export function withRemoval(provenance: Provenance, { device, at }: PendingChange, seq: number): Provenance {
   return { ...provenance, removal: { device, seq, at } };
 }

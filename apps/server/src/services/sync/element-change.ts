@@ -5,7 +5,6 @@ import {
   mergeElement,
   NO_CONTENT,
   resummarise,
-  THE_MERGE,
   touched,
   withRemoval,
   withWork,
@@ -35,7 +34,8 @@ export async function applyElementChange(rows: RowSet, change: PendingChange): P
   const copies = (await Promise.all(copyIds.map((id) => rows.get<PageElement>(id)))).flatMap(
     (row) => row ?? [],
   );
-  const slots = mergeElement(stored, copies, change, rows.nextSeq);
+  const seq = rows.nextSeq;
+  const slots = mergeElement(stored, copies, change, seq);
   if (slots.length === 0) return false;
   if (body.type === 'toggle' && slots[0]?.record) checkStillValid('element', slots[0].record);
 
@@ -57,11 +57,12 @@ export async function applyElementChange(rows: RowSet, change: PendingChange): P
   }
   if (!holder.record) return false;
 
-  const worker = slots.length > 1 ? THE_MERGE : change.device;
+  // Whoever this change marked on an element has worked on its holder too.
+  const worker = slots.flatMap(({ provenance }) => provenance.work ?? []).find((mark) => mark.seq === seq);
   rows.save({
     ...holder,
     record: { ...touched(holder.record, change), ...summary },
-    provenance: leavesWork ? withWork(holder.provenance, worker, rows.nextSeq) : holder.provenance,
+    provenance: worker ? withWork(holder.provenance, worker.device, rows.nextSeq) : holder.provenance,
   });
   return slots.some(({ id }) => id !== change.entityId && !before(id));
 }

@@ -5,7 +5,9 @@ import {
   dailyJournalId,
   hasUnseenWork,
   isWork,
+  predatesAddition,
   THE_MERGE,
+  withAddition,
   withoutRemoval,
   withRemoval,
   withWork,
@@ -63,7 +65,7 @@ async function add(
   else if ('isDaily' in kept && !kept.isDaily) await checkRoomForJournal(rows);
   else if ('journalId' in kept) await admitPage(rows, kept.journalId, change);
 
-  const provenance = worked(rows, withoutRemoval(row?.provenance ?? {}), change);
+  const provenance = worked(rows, withAddition(withoutRemoval(row?.provenance ?? {}), change), change);
   const saved = saveChanged(rows, row?.record ?? null, provenance, {
     ...change,
     body: { type: 'add', record },
@@ -75,7 +77,7 @@ async function remove(rows: RowSet, row: Row, change: PendingChange): Promise<vo
   if (row.id === dailyJournalId(rows.user.id) || row.entity === 'visit' || row.entity === 'preferences') {
     throw invalid('That cannot be deleted');
   }
-  if (!isLive(row)) return;
+  if (!isLive(row) || predatesAddition(row.provenance, change)) return;
   const pages = row.entity === 'journal' ? (await rows.outlines('page', row.id)).filter(isLive) : [];
   if ([row, ...pages].some(({ provenance }) => hasUnseenWork(provenance, change))) return;
   saveChanged(rows, row.record, withRemoval(row.provenance, change, rows.nextSeq), change);

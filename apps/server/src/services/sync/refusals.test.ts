@@ -41,6 +41,20 @@ describe('a page over the limit', () => {
     },
   };
 
+  it('is not deleted by its own held delete after it was restored and accepted', async () => {
+    const { account, a, b, page, extra } = await overThePageLimit();
+    await b.store.commit([removing('page', extra)]);
+    await b.sync();
+    const held = b.store.snapshot.queue.map(({ change }) => change);
+    await b.store.commit([removing('page', page), adding('page', extra)]);
+    await b.sync();
+    expect([b.store.snapshot.queue, b.told.spared]).toEqual([[], 0]);
+    await backendOver(account.call).push(held);
+    await a.sync();
+    expect(a.store.snapshot.tables.page.get(extra.id).deletedAt).toBeNull();
+    expect(await wordsOn(a, extra.id)).toEqual(['held']);
+  });
+
   it.each(Object.keys(WAYS_FORWARD))('stays editable, blocks nothing, and syncs once %s', async (way) => {
     const world = await overThePageLimit();
     const { a, b, page, extra } = world;
