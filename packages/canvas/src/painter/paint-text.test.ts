@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { loadNodePainter } from '../node';
 import { largestDifference, place, render, text } from '../testing/pictures';
 import { fontsNeeded, TEXT_LINE_HEIGHT, WIDEST_HUGGING_TEXT } from '.';
+import { measureText as measureWith } from './paint-text';
 
 const WIDE = { x: -300, y: -40, width: 600, height: 80 };
 const LEFT_END = { x: -90, y: -30, width: 30, height: 60 };
@@ -122,4 +123,10 @@ describe('other scripts', () => {
     const start = { x: 230, y: -40, width: 60, height: 80 };
     expect((await line('مرحبا 2027 Paris!')).within(start)).toEqual((await line('مرحبا')).within(start));
   });
+});
+
+it('gives a text room for its words when no font has loaded', () => {
+  const fontless = { layOut: () => ({ getLongestLine: () => 0, getHeight: () => 0 }) };
+  const payload = { text: 'In a tunnel\nagain', size: 50, width: 50, hugsText: true, backing: null };
+  expect(measureWith(fontless, payload)).toEqual({ width: 330, height: 130 });
 });

@@ -3,7 +3,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { centredBox, type Point, type Size } from '../geometry/box';
 import { roundedBoxPath } from '../geometry/path-data';
 import type { Easel } from './easel';
-import type { Typesetter } from './typesetter';
+import { TEXT_LINE_HEIGHT, type Typesetter } from './typesetter';
 
 const PROMPT_ALPHA = 0.38;
 /** A text that follows its words wraps at this width. */
@@ -12,6 +12,24 @@ export const WIDEST_HUGGING_TEXT = PAGE_SIZE.width - 120;
 /** The room between a text's box and its words, on each side. */
 export function textInset({ backing, size }: Pick<TextPayload, 'backing' | 'size'>): Point {
   return backing ? { x: size * 0.45, y: size * 0.16 } : { x: 0, y: 0 };
+}
+
+/** A generous width for a letter, as a share of the text's size. */
+const LETTER_WIDTH = 0.6;
+
+/** For when no font has loaded, and Skia lays out nothing: a text of no height could not be saved to the account. */
+function guessSize(payload: Omit<TextPayload, 'height'>): Size {
+  const inset = textInset(payload);
+  const lines = payload.text
+    .split('\n')
+    .map(({ length }) => Math.max(1, length) * payload.size * LETTER_WIDTH);
+  const hugging = Math.min(Math.ceil(Math.max(...lines) + 2 * inset.x), WIDEST_HUGGING_TEXT);
+  const width = payload.hugsText ? hugging : payload.width;
+  const rows = lines.reduce(
+    (sum, line) => sum + Math.ceil(line / Math.max(payload.size, width - 2 * inset.x)),
+    0,
+  );
+  return { width, height: Math.ceil(rows * payload.size * TEXT_LINE_HEIGHT + 2 * inset.y) };
 }
 
 export function measureText(typesetter: Typesetter, payload: Omit<TextPayload, 'height'>): Size {
@@ -24,10 +42,8 @@ export function measureText(typesetter: Typesetter, payload: Omit<TextPayload, '
     // A little slack, so that rounding on another device does not push the last word to a new line.
     width = Math.ceil(Math.max(words, payload.size / 2) + 2 * inset.x + 2);
   }
-  return {
-    width,
-    height: Math.ceil(typesetter.layOut(lettering, widthWithin(width)).getHeight() + 2 * inset.y),
-  };
+  const height = typesetter.layOut(lettering, widthWithin(width)).getHeight();
+  return height > 0 ? { width, height: Math.ceil(height + 2 * inset.y) } : guessSize(payload);
 }
 
 export function paintText(
