@@ -101,7 +101,7 @@ test(
     await fingers.down(at(200, 200));
     await fingers.moveTo([at(548, 712)]);
     await expect(page.getByTestId('guide-x')).toBeVisible();
-    await expectColour(page, 620, 720, '#dd3333');
+    await expectColour(page, 620, 680, '#dd3333');
     await expectColour(page, 525, 680, '#2244cc');
     await expectColour(page, 200, 200, '#ffffff');
     await fingers.up();
@@ -185,7 +185,7 @@ test('side handles stretch a shape and rewrap a text', { tag }, async ({ account
   await pull('handle-right', -400, 0);
   await saved().toMatchObject([
     {},
-    { x: near(340), y: near(941.5), payload: { width: near(400), height: near(166, -1), size: 64 } },
+    { x: near(340), y: 941, payload: { width: near(400), height: 166, size: 64 } },
   ]);
 });
 

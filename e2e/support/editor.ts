@@ -131,10 +131,11 @@ export async function expectColour(page, x, y, colour) {
   await expect.poll(gap, { message: `${colour} at ${x}, ${y}` }).toBeLessThan(12);
 }
 
-/** The page as it shows on the screen, as raw RGB. */
+/** The page as it shows on the screen, as raw RGB at one pixel a point. */
 export async function pagePixels(page) {
   const clip = await page.getByTestId('page-canvas').boundingBox();
   return sharp(await page.screenshot({ clip }))
+    .resize(Math.round(clip.width))
     .removeAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -210,3 +211,21 @@ export async function openWith({ account, device }, things, { profile, ...pageFi
     fingers: await fingersOn(page),
   };
 }
+
+/**
+ * The most that two pictures of the page differ anywhere, from 0 to 255. They are softened first, since letters are
+ * fitted to the pixel grid differently at each size.
+ */
+export async function softDifference(a, b, { width, height }) {
+  const soften = (data) =>
+    sharp(data, { raw: { width, height, channels: 3 } })
+      .blur(1.5)
+      .raw()
+      .toBuffer();
+  const [first, second] = await Promise.all([soften(a), soften(b)]);
+  return first.reduce((most, value, at) => Math.max(most, Math.abs(value - second[at])), 0);
+}
+
+/** A picture of the page moved down by two points: the least jump that a comparison must notice. */
+export const jumped = ({ data, info }) =>
+  Buffer.concat([data.subarray(0, info.width * 6), data], data.length);

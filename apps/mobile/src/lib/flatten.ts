@@ -15,7 +15,7 @@ import {
 import type { Background, PageElement } from '@junk-journal/records';
 import { byStacking } from '@junk-journal/rules';
 import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
-import { paintUntilComplete, pause, type Errand } from './arrivals';
+import { pause, type Errand } from './arrivals';
 import { loadFont, loadPainter, prepareFonts } from './painter';
 import { loadPicture } from './pictures';
 import { keepPicture } from './pictures-shelf';
@@ -114,7 +114,7 @@ async function paintOnSurface<Result>(
   });
 }
 
-/** Never waits for the network: see `errands` and `flattenUntilComplete`. */
+/** Never waits for the network: see `errands`. */
 export async function flatten(request: FlattenRequest): Promise<Flattened> {
   const needsTint = !request.background && request.elements.some(isTinting);
   const tint = needsTint ? (await paintOnSurface(request, 'tint', rasterOf)).result : null;
@@ -136,17 +136,4 @@ export async function flattenToBytes(
     encodeSurface(surface, encoding),
   );
   return { bytes: result, errands };
-}
-
-/** Hands over a first result at once and a better one as each missing thing arrives. `show` owns each. */
-export function flattenUntilComplete(
-  request: FlattenRequest & { signal: AbortSignal },
-  show: (flattened: Flattened) => void,
-): Promise<void> {
-  return paintUntilComplete(async () => {
-    const flattened = await flatten(request);
-    if (request.signal.aborted) flattened.dispose();
-    else show(flattened);
-    return flattened.errands;
-  }, request.signal);
 }

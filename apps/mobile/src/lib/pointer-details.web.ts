@@ -4,6 +4,12 @@ import type { PointerDetails, PointerReader } from './pointer-details';
 const PALM_WIDTH = 110;
 const EVENTS = ['pointerdown', 'pointermove', 'pointerup'] as const;
 
+/**
+ * A press would take the focus from a text that the same tap opens, and a long one would open a menu. A quick
+ * stroke would count as a fling, and the next tap anywhere would be spent on stopping it.
+ */
+const KEPT_FROM_BROWSER = ['mousedown', 'contextmenu', 'touchmove'];
+
 function kindOf({ pointerType, width, height }: PointerEvent): PointerDetails['kind'] {
   if (pointerType === 'pen' || pointerType === 'mouse') return pointerType;
   return Math.max(width, height) >= PALM_WIDTH ? 'palm' : 'finger';
@@ -23,9 +29,11 @@ export function createPointerReader(): PointerReader {
       const node = view.current as unknown as HTMLElement;
       const removed = new AbortController();
       for (const name of EVENTS) node.addEventListener(name, note, { capture: true, signal: removed.signal });
-      // A press would take the focus from a text that the same tap opens, and a long one would open a menu.
-      for (const name of ['mousedown', 'contextmenu']) {
-        node.addEventListener(name, (event) => event.preventDefault(), { signal: removed.signal });
+      for (const name of KEPT_FROM_BROWSER) {
+        node.addEventListener(name, (event) => event.preventDefault(), {
+          passive: false,
+          signal: removed.signal,
+        });
       }
       node.addEventListener('pointerdown', leaveSlider, { signal: removed.signal });
       return () => removed.abort();

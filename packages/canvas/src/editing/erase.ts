@@ -1,4 +1,4 @@
-import { LIMITS, type PageElement, type StrokePoint } from '@junk-journal/records';
+import { LIMITS, type Brush, type PageElement, type StrokePoint } from '@junk-journal/records';
 import { adding, changing, removing, type Edit } from '@junk-journal/rules';
 import { penDowns } from '../brushes/ink-trail';
 import { boxAround, boxContains, growBox, overlapOfBoxes, type Point } from '../geometry/box';
@@ -12,6 +12,9 @@ import { inkPoint, type InkElement } from './ink';
 const STRETCH = 16;
 /** A cut falls within this share of the eraser's reach of where it should. */
 const PRECISION = 0.1;
+
+/** How far past its last point a brush paints, as a share of its size, where its end is not round. */
+const END_REACH: Partial<Record<Brush, number>> = { oil: 0.2, highlighter: 0.2 };
 
 export const isErasable = (element: PageElement): element is InkElement =>
   element.kind === 'stroke' && !element.locked;
@@ -76,8 +79,8 @@ export function eraseEdits(
 ): Edit[] {
   return elements.filter(isErasable).flatMap((ink) => {
     const path = pagePath.map((point) => pageToLocal(ink, point));
-    // A cut end is round, so the line is cut short by as much as its cap reaches.
-    const reach = width / 2 / ink.scale + ink.payload.size / 2;
+    // The line is cut short by as much as its end reaches on, so that the gap is the one that was rubbed.
+    const reach = width / 2 / ink.scale + ink.payload.size * (END_REACH[ink.payload.brush] ?? 0.5);
     if (!overlapOfBoxes(growBox(boxAround(path), reach), localBox(ink))) return [];
     const isRubbed = rubberAlong(path, reach);
     const runs = penDowns(ink.payload);

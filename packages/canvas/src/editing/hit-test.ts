@@ -1,11 +1,11 @@
 import type { ElementOf, PageElement, PicturePayload, ShapePayload } from '@junk-journal/records';
 import { penDowns } from '../brushes/ink-trail';
-import { boxContains, boxCorners, growBox, overlapOfBoxes, type Box, type Point } from '../geometry/box';
-import { localBox, PAGE_BOX, pageBounds } from '../geometry/element-box';
+import { boxContains, growBox, type Box, type Point } from '../geometry/box';
+import { localBox, PAGE_BOX } from '../geometry/element-box';
 import { gridCellAt } from '../geometry/grid';
 import { pageToLocal } from '../geometry/matrix';
 import { pictureName } from '../painter/paint-options';
-import { distanceToLine, turned } from './frame';
+import { distanceToLine, frameOf, turned } from './frame';
 
 /** What only the painter knows. Points are in the element's own coordinates. */
 export interface Solidity {
@@ -103,11 +103,6 @@ export function fillingAt(element: PageElement, point: Point): Filling | undefin
   }
 }
 
-/** The unlocked elements that a box touches, but for those so large that the box lies wholly on them. */
-export function elementsWithin(elements: readonly PageElement[], box: Box): PageElement[] {
-  return elements.filter((element) => {
-    const bounds = pageBounds(element);
-    const liesOnIt = boxCorners(box).every((corner) => boxContains(bounds, corner));
-    return !element.locked && !liesOnIt && overlapOfBoxes(bounds, box);
-  });
-}
+/** The unlocked elements whose middles are in a box. A collage overlaps too much for a touch of the box to do. */
+export const elementsWithin = (elements: readonly PageElement[], box: Box): PageElement[] =>
+  elements.filter((element) => !element.locked && boxContains(box, frameOf(element)));

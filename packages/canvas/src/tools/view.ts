@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@junk-journal/records';
 import { clamp } from '../editing/frame';
-import { overlapOfBoxes, type Box, type Point, type Size } from '../geometry/box';
+import { overlapOfBoxes, snapToPixels, type Box, type Point, type Size } from '../geometry/box';
 import { PAGE_BOX } from '../geometry/element-box';
 
 /** Where the page's top left corner is on the canvas, and the points that a page unit takes. */
@@ -57,14 +57,15 @@ export function movedView(view: PageView, desk: Desk, from: Point, to: Point, fa
 
 export const isZoomed = (view: PageView, { rest }: Desk): boolean => view.scale > rest.scale * 1.01;
 
-/** The part of the page that can be seen; all of it until it is zoomed. */
+/** The part of the page that can be seen, to whole points; all of it until it is zoomed. */
 export function visiblePart(view: PageView, desk: Desk): Box {
   const seen = {
     ...toPage(view, { x: 0, y: 0 }),
     width: desk.width / view.scale,
     height: desk.height / view.scale,
   };
-  return (isZoomed(view, desk) && overlapOfBoxes(seen, PAGE_BOX)) || PAGE_BOX;
+  const part = isZoomed(view, desk) && overlapOfBoxes(seen, PAGE_BOX);
+  return part ? snapToPixels(part, view.scale) : PAGE_BOX;
 }
 
 /** The view moved as little as shows a page box above `bottom`. Of one too large, the last lines show. */

@@ -1,4 +1,5 @@
 import {
+  BRUSH_RECIPES,
   canvasShowing,
   makeSurface,
   overlapOfBoxes,
@@ -6,11 +7,29 @@ import {
   ShownInk,
   snapToPixels,
   type Box,
+  type InkTrail,
 } from '@junk-journal/canvas';
-import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import type { Brush } from '@junk-journal/records';
+import { useImperativeHandle, useLayoutEffect, useRef, useState, type Ref } from 'react';
 import { pixelsOf } from '@/lib/raster.web';
-import { liveInkStyle, type LiveInkProps } from './live-ink-props';
+import { regionStyle } from './region-style';
 import { usePainter } from './use-painter';
+
+export interface LiveInkHandle {
+  /** Shows exactly these pen-downs as they now stand, without a React render. Their points are in page units. */
+  show(trails: readonly InkTrail[]): void;
+}
+
+interface LiveInkProps {
+  ref: Ref<LiveInkHandle>;
+  brush: Brush;
+  /** The part of the page in view. */
+  region: Box;
+  /** Points for each page unit. */
+  viewScale: number;
+  /** Pixels for each page unit, as given to `flatten`. */
+  pixelScale: number;
+}
 
 /** Pen-downs that are still being drawn, or not yet flattened. Only the patch that changed is painted again. */
 export function LiveInk({ ref, brush, region: asked, viewScale, pixelScale }: LiveInkProps) {
@@ -48,7 +67,10 @@ export function LiveInk({ ref, brush, region: asked, viewScale, pixelScale }: Li
       ref={view}
       width={pixels(region.width)}
       height={pixels(region.height)}
-      style={liveInkStyle(brush, region, viewScale)}
+      style={{
+        ...regionStyle(region, viewScale),
+        mixBlendMode: BRUSH_RECIPES[brush].tints ? 'multiply' : 'normal',
+      }}
     />
   );
 }

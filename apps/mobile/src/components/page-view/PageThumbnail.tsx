@@ -12,17 +12,15 @@ import { usePreview } from './use-preview';
 
 interface PageThumbnailProps extends PreviewLayout {
   holder: ThumbnailHolder;
-  /** Show the stored picture if there is one, but paint none. */
-  storedOnly?: boolean;
 }
 
 /** A picture of a page, own template or scrap. Once stored, it is shown without reading the elements. */
-export function PageThumbnail({ holder, storedOnly, ...layout }: PageThumbnailProps) {
+export function PageThumbnail({ holder, ...layout }: PageThumbnailProps) {
   const width = previewWidthFor(layout.width);
   const name = thumbnailName(holder, width);
   const isBlank = holder.elementCount === 0;
   // A screen under the editor would otherwise paint its page again after every stroke.
-  const mayPaint = useIsFocused() && !storedOnly;
+  const mayPaint = useIsFocused();
 
   const uri = usePreview({
     name: isBlank ? null : `${name} ${mayPaint}`,

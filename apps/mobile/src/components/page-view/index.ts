@@ -1,10 +1,7 @@
 export * from './ContentPreview';
 export * from './FlatLayer';
-export type { LiveInkHandle } from './live-ink-props';
-export * from './LiveInk';
 export * from './PageThumbnail';
 export * from './Paper';
 export { holdPreviews } from './preview-queue';
 export type { ThumbnailHolder } from './thumbnails';
-export * from './use-flattened';
 export * from './use-painter';

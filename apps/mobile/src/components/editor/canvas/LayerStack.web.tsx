@@ -1,7 +1,8 @@
 import { PAGE_BOX, scaleSize } from '@junk-journal/canvas';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlatLayer, LiveInk, Paper, type LiveInkHandle } from '@/components/page-view';
+import { FlatLayer, Paper } from '@/components/page-view';
+import { LiveInk, type LiveInkHandle } from '@/components/page-view/LiveInk.web';
 import { regionStyle } from '@/components/page-view/region-style';
 import type { Raster } from '@/lib/raster.web';
 import type { LayerStackProps } from './layer-stack-props';

@@ -1,7 +1,7 @@
-import { restingView, toScreen } from '@junk-journal/canvas';
+import { PAGE_BOX, restingView, toScreen, withSurface } from '@junk-journal/canvas';
 import { DeviceStore, memoryShelf, memoryStorage } from '@junk-journal/device-store';
 import { adding, addingPage, colourCover, freshElement, freshJournal, freshPage } from '@junk-journal/rules';
-import { inspect, startSkia } from '@shopify/react-native-skia';
+import { inspect, Skia, startSkia } from '@shopify/react-native-skia';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { GestureHandlerRootView, PointerType } from 'react-native-gesture-handler';
@@ -170,6 +170,14 @@ it("draws with a stylus's pressure, and erases", async () => {
   await act(async () => (setTool('draw'), setBrush({ brush: 'chalk', size: 20 })));
   getByGestureTestId('stylus-pressure').handlers.onBegin({ stylusData: { pressure: 0.8 } });
   await touch('onTouchesDown', 100, 900, PointerType.STYLUS);
+  await touch('onTouchesMove', 900, 900, PointerType.STYLUS);
+  const liveAlpha = () =>
+    withSurface(Skia, PAGE_BOX, (surface) => {
+      surface.getCanvas().drawPicture(hosts('SkiaPicture').at(-1).props.picture.get());
+      const { at } = inspect(surface.makeImageSnapshot());
+      return Math.max(...[300, 400, 500, 600].map((x) => at(x, 900)[3]));
+    });
+  expect(await liveAlpha()).toBeGreaterThan(100);
   await touch('onTouchesUp', 900, 900, PointerType.STYLUS);
   expect(pageElements()[1].payload).toMatchObject({
     brush: 'chalk',
@@ -179,6 +187,7 @@ it("draws with a stylus's pressure, and erases", async () => {
     ],
   });
   await eventually(() => expect(hosts('SkiaImage')).toHaveLength(2));
+  expect(await liveAlpha()).toBe(0);
 
   await act(async () => setTool('erase'));
   await eventually(() => expect(hosts('SkiaMask')).toHaveLength(1));

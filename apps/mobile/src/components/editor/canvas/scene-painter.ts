@@ -8,6 +8,7 @@ import {
   paintedBounds,
   planRuns,
   sameItems,
+  snapToPixels,
   tidyRuns,
   type Box,
   type Run,
@@ -65,9 +66,11 @@ const holds = (outer: Box, inner: Box) =>
   boxCorners(inner).every((corner) => boxContains(growBox(outer, 0.001), corner));
 
 /** A lifted run can be carried into view, so more of it is painted than shows. */
-function regionFor({ elements, lifted }: Run, { region }: SharpPart): Box {
+function regionFor({ elements, lifted }: Run, { region, viewScale }: SharpPart): Box {
   const within = lifted ? growBox(region, Math.min(region.width, region.height) * 0.6) : region;
-  return overlapOfBoxes(paintedBounds(elements), within) ?? { ...region, width: 1, height: 1 };
+  const painted = overlapOfBoxes(paintedBounds(elements), within) ?? { ...region, width: 1, height: 1 };
+  // A browser lays a canvas out on whole points, and would stretch one that fell between them.
+  return snapToPixels(painted, viewScale);
 }
 
 /** Keeps a page flattened in layers, paints only those that have changed, and swaps them all at once. */
