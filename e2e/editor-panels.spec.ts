@@ -40,9 +40,11 @@ test(
     await radio(page, 'Midnight').tap();
     await expect(page.getByTestId('text-entry')).toBeFocused();
     await page.keyboard.type(' 28');
-    await tapAll(page, 'Finish');
+    await tapAll(page, 'More colours');
+    await radio(page.getByRole('dialog'), 'Navy').tap();
+    await tapAll(page, 'Close', 'Finish');
     // Dark words would be lost on the dark strip, so they turned light.
-    const style = { font: 'special-elite', align: 'center', backing: '#1d2233', colour: '#fdfaf3' };
+    const style = { font: 'special-elite', align: 'center', backing: '#27406b', colour: '#fdfaf3' };
     await expect.poll(saved.payloads).toMatchObject([{ text: 'Tram 28', ...style }]);
 
     await tapAll(page, 'Size');
@@ -212,7 +214,7 @@ test(
     const canvas = page.getByTestId('page-canvas');
     const atRest = await canvas.boundingBox();
     await selectLayer(page);
-    for (const name of ['Font', 'Draw', 'Background', 'Paper colour']) {
+    for (const name of ['Font', 'Draw', 'Colour', 'Background']) {
       await tapAll(page, name);
       expect(await canvas.boundingBox()).toEqual(atRest);
     }

@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET, usePalette } from '@/theme';
 import type { SliderTrackProps } from './slider-track-props';
@@ -8,6 +8,19 @@ export function SliderTrack({ label, value, min, max, step, reading, onChange, o
   const palette = usePalette();
   // A value that arrives a frame late would pull the thumb back from under the finger.
   const [heldAt, setHeldAt] = useState<number>();
+  const isHeld = useRef(false);
+
+  function hold(at: number | undefined): void {
+    isHeld.current = at !== undefined;
+    setHeldAt(at);
+  }
+
+  function move(next: number): void {
+    onChange(next);
+    // A screen reader moves the thumb without taking hold of it or letting go.
+    if (!isHeld.current) onSettle?.(next);
+  }
+
   return (
     <NativeSlider
       aria-label={label}
@@ -21,10 +34,10 @@ export function SliderTrack({ label, value, min, max, step, reading, onChange, o
       maximumTrackTintColor={palette.outline}
       thumbTintColor={palette.primaryStrong}
       style={styles.track}
-      onSlidingStart={() => setHeldAt(value)}
-      onValueChange={onChange}
+      onSlidingStart={() => hold(value)}
+      onValueChange={move}
       onSlidingComplete={(settled) => {
-        setHeldAt(undefined);
+        hold(undefined);
         onSettle?.(settled);
       }}
     />

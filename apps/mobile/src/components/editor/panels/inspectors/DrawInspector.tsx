@@ -1,6 +1,7 @@
 import { BRUSHES, type Brush } from '@junk-journal/records';
 import { DEFAULT_PAPER, isPremiumBrush } from '@junk-journal/rules';
-import { SampleChoice, type SampleOption } from '@/components/pickers/SampleChoice';
+import { SampleChoice } from '@/components/pickers/SampleChoice';
+import { ToolButton } from '@/components/pickers/ToolButton';
 import { openPaywall } from '@/lib/navigation';
 import { setBrush, setEraserSize, setTool, useEditor, useEditorPage } from '@/stores/editor';
 import { usePremium } from '@/stores/session';
@@ -19,25 +20,27 @@ export function DrawInspector() {
   const premium = usePremium();
   const isLocked = (brush: Brush) => isPremiumBrush(brush) && !premium;
 
-  const options: SampleOption<Brush | 'eraser'>[] = BRUSHES.map((brush) => {
+  const options = BRUSHES.map((brush) => {
     const { colour, size } = brush === inHand.brush ? inHand : settingsOf(brush);
     const sample = <BrushSample brush={brush} colour={colour} size={size} paper={paper} />;
     return { value: brush, label: BRUSH_LABELS[brush], locked: isLocked(brush), sample };
   });
-  options.push({ value: 'eraser', label: 'Eraser', sample: <EraserIcon /> });
 
-  function choose(choice: Brush | 'eraser'): void {
-    if (choice === 'eraser') setTool('erase');
-    else if (isLocked(choice)) openPaywall('brush');
+  function choose(choice: Brush): void {
+    if (isLocked(choice)) openPaywall('brush');
     else pickUpBrush(choice);
   }
 
   const brushProperties = [
-    colourProperty('Colour', {
-      value: inHand.colour,
-      lead: inHand.brush === 'highlighter' ? 'Brights' : 'Inks',
-      onChange: (colour) => setBrush({ colour }),
-    }),
+    colourProperty(
+      'Colour',
+      {
+        value: inHand.colour,
+        lead: inHand.brush === 'highlighter' ? 'Brights' : 'Inks',
+        onChange: (colour) => setBrush({ colour }),
+      },
+      inHand.brush,
+    ),
     sliderProperty('Size', 'resize-outline', {
       value: inHand.size,
       ...BRUSH_SIZES,
@@ -54,14 +57,25 @@ export function DrawInspector() {
 
   return (
     <Inspector
+      key={String(isErasing)}
       label="Drawing"
-      opened="Colour"
+      opened={isErasing ? 'Size' : 'Colour'}
+      pinned={
+        <ToolButton
+          role="radio"
+          aria-checked={isErasing}
+          active={isErasing}
+          label="Eraser"
+          icon={<EraserIcon />}
+          onPress={() => setTool('erase')}
+        />
+      }
       properties={isErasing ? [eraserWidth] : brushProperties}
       base={
         <SampleChoice
           label="Brush"
           options={options}
-          value={isErasing ? 'eraser' : inHand.brush}
+          value={isErasing ? undefined : inHand.brush}
           onChange={choose}
         />
       }

@@ -20,13 +20,15 @@ export interface InspectorProps {
   base?: ReactNode;
   /** Never scrolls out of view. */
   pinned?: ReactNode;
-  /** The property that starts open, where there is room. Such an inspector leads with its base. */
+  /** The property that starts open, where there is room. */
   opened?: string;
+  /** Takes its rows even in a small window, since no part of the page need stay in reach. */
+  mayCoverPage?: boolean;
 }
 
-export function Inspector({ label, properties, extras, base, pinned, opened }: InspectorProps) {
+export function Inspector({ label, properties, extras, base, pinned, opened, mayCoverPage }: InspectorProps) {
   const styles = useStyles();
-  const hasRoom = useRoomForRows();
+  const hasRoom = useRoomForRows() || mayCoverPage;
   const [openLabel, setOpenLabel] = useState(hasRoom ? opened : undefined);
   const shown = properties.filter((property) => property !== false);
   const control = shown.find((property) => property.label === openLabel)?.control;
@@ -64,9 +66,8 @@ export function Inspector({ label, properties, extras, base, pinned, opened }: I
       )}
       <View style={styles.row}>
         <ScrollRow>
-          {opened !== undefined && base}
           {!isStacked && buttons}
-          {opened === undefined && base}
+          {base}
         </ScrollRow>
         {pinned && <View style={styles.pinned}>{pinned}</View>}
       </View>

@@ -27,6 +27,7 @@ export function PaperInspector() {
   return (
     <Inspector
       label="Paper"
+      mayCoverPage
       opened={PAPER_FIELD_LABELS.colour}
       properties={[
         property('colour', colourDot(paper.colour)),

@@ -7,10 +7,11 @@ import type { Property } from './Inspector';
 
 export const colourDot = (colour: string | null) => <ColourDot colour={colour} size={22} />;
 
-export const colourProperty = (label: string, picker: ColourPickerProps): Property => ({
+/** A new `key` lays the swatches out afresh, with the current colour first. */
+export const colourProperty = (label: string, picker: ColourPickerProps, key?: string): Property => ({
   label,
   icon: colourDot(picker.value),
-  control: <ColourPicker label={label} {...picker} />,
+  control: <ColourPicker key={key} label={label} {...picker} />,
 });
 
 export const sliderProperty = (
