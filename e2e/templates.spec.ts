@@ -139,7 +139,6 @@ test(
     );
     const chooser = page.waitForEvent('filechooser');
     await tapPage(page, slot.x, slot.y);
-    await button(page, 'Choose from gallery').tap();
     const buffer = await sharp({ create: { width: 300, height: 100, channels: 3, background: RED } })
       .png()
       .toBuffer();
@@ -234,6 +233,7 @@ test(
     await findTemplate(phone, 'Rapid log');
     await tapAll(phone, 'Use this template', 'Change today');
     await expect.poll(() => savedWords(account, dayId('2026-03-10'))).toContain('10 Mar');
+    await phone.reload();
     await button(phone, /^Daily template/).tap();
     await radio(phone, 'By weekday').tap();
     await button(phone, 'Wednesday: Rapid log').tap();

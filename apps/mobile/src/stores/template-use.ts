@@ -26,17 +26,14 @@ export interface TemplateChoice {
   date: string;
 }
 
-/** The date of each of `count` pages in a row: they run on by the day, week or month that the template covers. */
-export function datesOfRun({ page, date }: Omit<TemplateChoice, 'entry'>, count: number): string[] {
+/** `count` pages in a row. Their dates run on by the day, week or month that the template covers. */
+export function draftsFrom({ page, date }: Omit<TemplateChoice, 'entry'>, count: number): PageDraft[] {
   const period = periodOf(page.elements);
-  return Array.from({ length: count }, (_, turn) => (period ? addPeriods(date, period, turn) : date));
-}
-
-export const draftsFrom = (choice: Omit<TemplateChoice, 'entry'>, count: number): PageDraft[] =>
-  datesOfRun(choice, count).map((date) => ({
-    background: choice.page.background,
-    elements: elementsFromTemplate(choice.page, newId(), datingFor(date)),
+  return Array.from({ length: count }, (_, turn) => ({
+    background: page.background,
+    elements: elementsFromTemplate(page, newId(), datingFor(period ? addPeriods(date, period, turn) : date)),
   }));
+}
 
 /** One step of undo on the open page. A daily template that nobody has touched makes way. */
 export function putUnderPage({ page: template, date }: TemplateChoice): boolean {

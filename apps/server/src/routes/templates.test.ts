@@ -156,6 +156,25 @@ test('a published page keeps its photo after the curator has left, and shows a f
   expect((await premium.call('GET', `/media/${key}`)).statusCode).toBe(200);
 });
 
+test('a published journal is imported whole under new ids, and nobody else’s can be published', async () => {
+  const [curator, account] = [await server.signUp({ isCurator: true }), await server.signUp()];
+  const { journalId, pageIds } = await journalWith(curator, 3);
+  const publish = (id) =>
+    curator.call('POST', '/curator/templates', {
+      journalId: id,
+      title: 'Trio',
+      category: 'Journals',
+      isPremium: false,
+    });
+  const { id } = (await publish(journalId)).json();
+  const copy = (await importing(account, id)).json();
+  expect(await recordsOf(account, 'journal')).toMatchObject([
+    { title: 'Trio', coverColour: '#112233', ownerId: account.user.id, pageOrder: copy.pageIds },
+  ]);
+  expect(new Set([...pageIds, ...copy.pageIds]).size).toBe(6);
+  expect((await publish(copy.journalId)).statusCode).toBe(404);
+});
+
 test('what a curator changes in a built-in template outlasts a restart', async () => {
   const curator = await server.signUp({ isCurator: true });
   const id = templateIdOf('film-log');

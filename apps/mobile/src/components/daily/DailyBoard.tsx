@@ -52,9 +52,9 @@ export function DailyBoard() {
         onLayout={({ nativeEvent }) => (calendarTop.current = nativeEvent.layout.y)}
       >
         <MonthCalendar days={days} month={month} width={width} onChangeMonth={showMonth} />
+        <DailyLinks />
         {!isWide && milestones}
         <YearGlance days={days} width={width} onPickMonth={jumpToMonth} />
-        <DailyLinks />
       </View>
     </ScrollView>
   );

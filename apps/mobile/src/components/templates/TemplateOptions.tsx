@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SourceOptionsProps } from '@/components/add-page/page-source';
 import { Button, Stepper, Text } from '@/components/ui';
-import { datesOfRun } from '@/stores/template-use';
 import { useToday } from '@/stores/today';
 import { space } from '@/theme';
 import { FilledPage } from './FilledPage';
@@ -18,18 +17,16 @@ export function TemplateOptions({ choices: { template, count }, onChange }: Sour
   const today = useToday();
   const [isPicking, setPicking] = useState(!template);
   const period = template && periodOf(template.page.elements);
-  const dates = period ? datesOfRun(template, count).map((date) => periodName(date, period)) : [];
+  const first = period && periodName(template.date, period);
   return (
     <>
       <View style={styles.choice}>
         {template && <FilledPage page={template.page} date={template.date} width={96} />}
         <View style={styles.words}>
           {template && <Text variant="strong">{template.entry.title}</Text>}
-          {dates.length > 0 && (
+          {first && (
             <Text variant="small" colour="secondaryText">
-              {dates.length === 1
-                ? dates[0]
-                : `From ${dates[0]} to ${dates.at(-1)}, a page for each ${period}`}
+              {count === 1 ? first : `A page for each ${period}, starting with ${first}`}
             </Text>
           )}
           <Button

@@ -60,7 +60,10 @@ async function contentFrom(
   if (pages.length > MOST_PAGES) {
     throw new HttpProblem(413, 'too-large', `A journal template holds up to ${MOST_PAGES} pages`);
   }
-  const content: TemplateContent = { ...(!pageId && { cover: coverSchema.parse(journal) }), pages: [] };
+  // A picture that the cover no longer shows must not go public with it.
+  const coverImageKey = journal.coverType === 'image' ? journal.coverImageKey : null;
+  const cover = coverSchema.parse({ ...journal, coverImageKey });
+  const content: TemplateContent = { ...(!pageId && { cover }), pages: [] };
   for (const { id, background } of pages) {
     const stacked = (await liveRecords(db, curatorId, 'element', id)).sort(byStacking);
     const elements = elementsForTemplate(stacked, templateId, { photos: true, texts: true }, randomUUID);
