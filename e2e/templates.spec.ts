@@ -321,6 +321,7 @@ test(
     await desk.getByLabel('Password').fill(PASSWORD);
     await tapAll(desk, 'Sign in', 'Templates');
     const form = desk.getByRole('form', { name: 'Publish a template' });
+    await form.getByRole('combobox', { name: 'Journal' }).selectOption({ label: 'Scraps' });
     await form.getByRole('combobox', { name: 'Page' }).selectOption({ label: 'Page 1' });
     await form.getByLabel('Title').fill(title);
     await button(form, 'Publish').tap();

@@ -26,7 +26,7 @@ export function PublishForm({ onPublished }: PublishFormProps) {
       onPublished();
     },
   });
-  const journal = sources.data?.find(({ id }) => id === journalId) ?? sources.data?.[0];
+  const journal = sources.data?.find(({ id }) => id === journalId);
   return (
     <form
       aria-label="Publish a template"
@@ -40,10 +40,11 @@ export function PublishForm({ onPublished }: PublishFormProps) {
       <div className="flex flex-wrap items-end gap-3">
         <Labelled label="Journal">
           <select
-            value={journal?.id ?? ''}
+            value={journalId}
             className="control"
             onChange={({ target }) => setSource({ journalId: target.value, pageId: '' })}
           >
+            <option value="">Choose a journal</option>
             {sources.data?.map(({ id, title }) => (
               <option key={id} value={id}>
                 {title}
@@ -55,7 +56,7 @@ export function PublishForm({ onPublished }: PublishFormProps) {
           <select
             value={pageId}
             className="control"
-            onChange={({ target }) => setSource({ journalId: journal?.id ?? '', pageId: target.value })}
+            onChange={({ target }) => setSource({ journalId, pageId: target.value })}
           >
             <option value="">The whole journal</option>
             {journal?.pages.map(({ id, date }, index) => (
