@@ -219,3 +219,16 @@ test('reordering Daily changes no date', { tag: '@pages' }, async ({ account, de
     .poll(async () => (await pagesOnServer(account, journalId)).slice(0, 2).map(({ date }) => date))
     .toEqual(dates.toReversed());
 });
+
+test(
+  'pages never seen before are painted while a drag rests over them',
+  { tag: '@pages' },
+  async ({ account, device }) => {
+    const { page, pageIds } = await openJournal({ account, device }, numberedPages(30), GRID);
+    const fingers = await fingersOn(page);
+    await liftPage(page, fingers, pageIds[0]);
+    await fingers.moveTo([{ x: 195, y: 800 }]);
+    await expect(cell(page, pageIds[29]).locator('img')).toBeInViewport();
+    await expect(carried(page)).toBeVisible();
+  },
+);

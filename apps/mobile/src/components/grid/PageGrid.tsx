@@ -13,6 +13,7 @@ import { GridCell } from './GridCell';
 import { useCarry } from './use-carry';
 import { useDragGesture } from './use-drag-gesture';
 import { useGridScroll } from './use-grid-scroll';
+import { usePaintingAtRest } from './use-painting-at-rest';
 
 interface PageGridProps {
   journalId: string;
@@ -49,6 +50,7 @@ export function PageGrid({ index, layout, onAction, onAdd, ...setting }: PageGri
     onLetGo,
   });
 
+  usePaintingAtRest(isCarrying, () => [stackX.get(), stackY.get(), scroll.offset.get()].join());
   const cancelDrag = useEffectEvent(cancel);
   useEffect(() => (isCarrying ? takeBackKey(() => cancelDrag()) : undefined), [isCarrying]);
   // A browser ends a mouse's drag with a click on the page that it began on.

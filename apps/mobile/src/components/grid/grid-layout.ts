@@ -38,7 +38,7 @@ export function gridLayoutFor(viewport: Size, { size, paired }: GridLook, fontSc
   const group = paired ? 2 : 1;
   const wanted = Math.max(2, Math.floor(viewport.width / LARGE_PAGE)) * COLUMNS_PER_LARGE_PAGE[size];
   const groups = Math.round(wanted / group);
-  const gap = size === 'small' ? space.sm : space.md;
+  const gap = size === 'small' ? space.sm : paired ? space.lg : space.md;
   const groupStep = (viewport.width - 2 * MARGIN + gap) / groups;
   const pageWidth = Math.floor((groupStep - gap) / group);
   const pageHeight = pageHeightFor(pageWidth);

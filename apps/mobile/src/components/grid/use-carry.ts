@@ -1,6 +1,5 @@
 import type { Page } from '@junk-journal/records';
 import { useEffect, useRef, useState } from 'react';
-import { holdPreviews } from '@/components/page-view';
 import { haptics } from '@/lib/haptics';
 import { rememberPlace } from '@/stores/journal-place';
 import { movePagesTo, readJournal } from '@/stores/page-actions';
@@ -24,8 +23,6 @@ export function useCarry({ journalId, pages, selectedIds, onHeld }: CarrySetting
   const latest = useRef<Carry<Page>>(undefined);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [landing, setLanding] = useState(false);
-  const isCarrying = carry !== undefined;
-  useEffect(() => (isCarrying ? holdPreviews() : undefined), [isCarrying]);
   useEffect(() => () => clearTimeout(settling.current), []);
 
   function show(next: Carry<Page> | undefined) {

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   offer: {
     flex: 1,
     margin: space.md,
-    padding: space.xs,
+    padding: space.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,

@@ -1,8 +1,8 @@
 import type { Journal, Page } from '@junk-journal/records';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GridMode } from '@/components/grid/GridMode';
 import { usePageCountLabel } from '@/components/journals/page-count';
-import { IconButton, Screen } from '@/components/ui';
+import { dismissToast, IconButton, Screen } from '@/components/ui';
 import { usePagesOf } from '@/stores/journal-pages';
 import {
   clearSpotlight,
@@ -38,12 +38,10 @@ export function JournalView({ journal }: JournalViewProps) {
   const [task, setTask] = useState<PageTask>();
   useEffect(() => clearSpotlight, []);
 
-  const startTask = useCallback(
-    (next: PageTask) => {
-      if (next.kind !== 'add' || pagesFit(journalId, 1)) setTask(next);
-    },
-    [journalId],
-  );
+  function startTask(next: PageTask) {
+    dismissToast();
+    if (next.kind !== 'add' || pagesFit(journalId, 1)) setTask(next);
+  }
 
   const nearestPage = Math.max(0, Math.min(index, pages.length - 1));
   const leftPage = nearestPage - (nearestPage % 2);

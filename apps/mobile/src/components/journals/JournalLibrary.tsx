@@ -1,7 +1,8 @@
 import { LIMITS, type Journal } from '@junk-journal/records';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { Confirm, Menu, notifyError } from '@/components/ui';
+import { Confirm, IconButton, Menu, notifyError } from '@/components/ui';
 import { deleteJournal, duplicateJournal } from '@/stores/journal-actions';
 import { useShelvedJournals } from '@/stores/journal-pages';
 import { journalFits } from '@/stores/within-limits';
@@ -18,7 +19,17 @@ export function JournalLibrary() {
   const startJournal = () => journalFits() && setTask({ kind: 'new' });
 
   return (
-    <TabScreen title="Library">
+    <TabScreen
+      title="Library"
+      actions={
+        <IconButton
+          icon="trash-outline"
+          label="Recently deleted"
+          colour="secondaryText"
+          onPress={() => router.push('/bin')}
+        />
+      }
+    >
       <ShelfBar journals={journals} onCreate={startJournal} />
       <JournalShelf
         journals={journals}

@@ -1,7 +1,5 @@
 import type { Journal } from '@junk-journal/records';
-import { router } from 'expo-router';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Card, Icon, Row } from '@/components/ui';
 import { useMeasuredSize } from '@/lib/use-measured-size';
 import { useSync } from '@/stores/sync';
 import { space, TABLET_WIDTH } from '@/theme';
@@ -42,17 +40,6 @@ export function JournalShelf({ journals, onCreate, onOptions }: JournalShelfProp
               <FirstJournalTile width={tileWidth} onPress={onCreate} />
             )
           }
-          ListFooterComponentStyle={styles.footer}
-          ListFooterComponent={
-            <Card flush>
-              <Row
-                icon="trash-outline"
-                label="Recently deleted"
-                trailing={<Icon name="chevron-forward" size={18} colour="secondaryText" />}
-                onPress={() => router.push('/bin')}
-              />
-            </Card>
-          }
         />
       )}
     </View>
@@ -61,6 +48,5 @@ export function JournalShelf({ journals, onCreate, onOptions }: JournalShelfProp
 
 const styles = StyleSheet.create({
   shelf: { flex: 1 },
-  content: { flexGrow: 1, paddingTop: space.sm, paddingBottom: space.lg, gap: space.md },
-  footer: { flexGrow: 1, justifyContent: 'flex-end' },
+  content: { paddingTop: space.sm, paddingBottom: space.lg, gap: space.md },
 });

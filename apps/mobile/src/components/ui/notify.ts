@@ -13,3 +13,6 @@ export function notify(message: string, action?: ToastAction): void {
 export function notifyError(error: unknown, action?: ToastAction): void {
   Toast.show({ type: 'error', text1: messageOf(error), props: { action }, visibilityTime: 8000 });
 }
+
+/** For when the user has moved on to a sheet, whose rows the toast would cover. */
+export const dismissToast = (): void => Toast.hide();
