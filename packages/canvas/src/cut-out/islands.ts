@@ -14,7 +14,6 @@ export function islandsOf(
   const labels = new Int32Array(cover.length);
   const seeds: number[] = [];
   const islands: Island[] = [];
-  const isOpen = (at: number) => (cover[at] as number) >= least && labels[at] === 0;
 
   function flood(first: number, label: number): Island {
     let [left, right, top, bottom, area] = [width, 0, Math.floor(first / width), 0, 0];
@@ -24,8 +23,9 @@ export function islandsOf(
       const row = seed - (seed % width);
       let from = seed;
       let to = seed;
-      while (from > row && isOpen(from - 1)) from--;
-      while (to < row + width - 1 && isOpen(to + 1)) to++;
+      // A run is labelled whole, so none of it has been yet.
+      while (from > row && (cover[from - 1] as number) >= least) from--;
+      while (to < row + width - 1 && (cover[to + 1] as number) >= least) to++;
       labels.fill(label, from, to + 1);
       area += to - from + 1;
       left = Math.min(left, from - row);
@@ -41,14 +41,14 @@ export function islandsOf(
   /** One seed for each open run. */
   function sow(from: number, to: number): void {
     for (let at = from, wasOpen = false; at <= to; at++) {
-      const open = (cover[at] as number) >= least && labels[at] === 0;
+      const open = labels[at] === 0 && (cover[at] as number) >= least;
       if (open && !wasOpen) seeds.push(at);
       wasOpen = open;
     }
   }
 
-  for (let at = 0; at < cover.length; at++) {
-    if (labels[at] === 0 && (cover[at] as number) >= least) islands.push(flood(at, islands.length + 1));
+  for (let at = 0, count = cover.length; at < count; at++) {
+    if ((cover[at] as number) >= least && labels[at] === 0) islands.push(flood(at, islands.length + 1));
   }
   return { islands, labels };
 }

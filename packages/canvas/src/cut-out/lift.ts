@@ -50,7 +50,7 @@ function backgroundReach(patch: Patch): Uint8Array {
 /** Fades the outermost pixels, which are partly background. It never adds any. */
 function feathered(cover: Uint8Array, { width }: Size): Uint8Array {
   const soft = cover.slice();
-  for (let at = width; at < cover.length - width; at++) {
+  for (let at = width, end = cover.length - width; at < end; at++) {
     const own = cover[at] as number;
     if (own === 0) continue;
     const around =
@@ -68,12 +68,16 @@ export function lifted(patch: Patch, tolerance: number): Patch {
   const reach = backgroundReach(patch);
   const fade = Uint8ClampedArray.from({ length: 256 }, (_, level) => ((level - tolerance) / FADE) * 255);
   const cover = new Uint8Array(reach.length);
-  for (let at = 0; at < cover.length; at++) cover[at] = fade[reach[at] as number] as number;
+  for (let at = 0, count = cover.length; at < count; at++) cover[at] = fade[reach[at] as number] as number;
 
   const { islands, labels } = islandsOf(cover, patch, 1);
-  const isKept = new Uint8Array(islands.length + 1);
-  for (const { label } of withoutSpecks(islands)) isKept[label] = 1;
-  for (let at = 0; at < cover.length; at++) if (isKept[labels[at] as number] === 0) cover[at] = 0;
+  const kept = withoutSpecks(islands);
+  if (kept.length < islands.length) {
+    const isKept = new Uint8Array(islands.length + 1);
+    for (const { label } of kept) isKept[label] = 1;
+    for (let at = 0, count = cover.length; at < count; at++)
+      if (isKept[labels[at] as number] === 0) cover[at] = 0;
+  }
   return masked(patch, feathered(cover, patch));
 }
 

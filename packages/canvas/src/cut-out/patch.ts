@@ -29,14 +29,13 @@ export function reframed(patch: Patch, { x, y, width, height }: Box): Patch {
 export function trimmed(patch: Patch): Patch | null {
   const { width, height, data } = patch;
   let [left, top, right, bottom] = [width, height, -1, -1];
-  for (let y = 0, alpha = 3; y < height; y++) {
-    for (let x = 0; x < width; x++, alpha += 4) {
-      if (data[alpha] === 0) continue;
-      if (x < left) left = x;
-      if (x > right) right = x;
-      if (y < top) top = y;
-      bottom = y;
-    }
+  for (let y = 0; y < height; y++) {
+    const row = y * width * 4 + 3;
+    let [first, last] = [0, width - 1];
+    while (first < width && data[row + first * 4] === 0) first++;
+    if (first === width) continue;
+    while (last > right && data[row + last * 4] === 0) last--;
+    [left, right, top, bottom] = [Math.min(left, first), Math.max(right, last), Math.min(top, y), y];
   }
   if (right < 0) return null;
   return reframed(patch, {
@@ -51,10 +50,10 @@ export function trimmed(patch: Patch): Patch | null {
 export function masked(patch: Patch, cover: Uint8Array): Patch {
   const data = patch.data.slice();
   const pixels = new Uint32Array(data.buffer);
-  for (let at = 0; at < cover.length; at++) {
+  for (let at = 0, count = cover.length; at < count; at++) {
     const share = cover[at] as number;
     if (share === 255) continue;
-    const alpha = Math.round(((data[at * 4 + 3] as number) * share) / 255);
+    const alpha = share && Math.round(((data[at * 4 + 3] as number) * share) / 255);
     if (alpha === 0) pixels[at] = 0;
     else data[at * 4 + 3] = alpha;
   }

@@ -23,7 +23,7 @@ interface Choices {
 }
 
 /** Few enough pixels to cut again at each move of the slider, without a JIT. */
-const PREVIEW_EDGE = 400;
+const PREVIEW_EDGE = 320;
 const UNCUT: Cut = { by: 'nothing' };
 
 /** The choices made for one picture, and a small preview of what they make of it. */
