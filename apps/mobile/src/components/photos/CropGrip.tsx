@@ -1,7 +1,6 @@
 import type { Box, Point } from '@junk-journal/canvas';
-import { View, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useRef } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 interface CropGripProps extends ViewProps {
   part: Box;
@@ -11,19 +10,24 @@ interface CropGripProps extends ViewProps {
   onPull: (from: Box, pull: Point) => void;
 }
 
-export function CropGrip({ part, zoom, onPull, ...view }: CropGripProps) {
-  const landing = useSharedValue({ part, x: 0, y: 0 });
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(({ absoluteX, absoluteY }) => landing.set({ part, x: absoluteX, y: absoluteY }))
-    .onUpdate(({ absoluteX, absoluteY }) => {
-      const from = landing.get();
-      onPull(from.part, { x: (absoluteX - from.x) / zoom, y: (absoluteY - from.y) / zoom });
-    });
+/** A plain responder: in a browser, a pan gesture drops each move that crosses the edge of so small a view. */
+export function CropGrip({ part, zoom, onPull, style, ...view }: CropGripProps) {
+  const landing = useRef({ part, x: 0, y: 0 });
   return (
-    <GestureDetector gesture={pan}>
-      <View collapsable={false} {...view} />
-    </GestureDetector>
+    <View
+      {...view}
+      style={[style, NO_BROWSER_PANNING]}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={({ nativeEvent: { pageX, pageY } }) => {
+        landing.current = { part, x: pageX, y: pageY };
+      }}
+      onResponderMove={({ nativeEvent: { pageX, pageY } }) => {
+        const from = landing.current;
+        onPull(from.part, { x: (pageX - from.x) / zoom, y: (pageY - from.y) / zoom });
+      }}
+    />
   );
 }
+
+const NO_BROWSER_PANNING = { touchAction: 'none' } as ViewStyle;
