@@ -25,7 +25,7 @@ function startCounting() {
   for (const method of ['put', 'add', 'delete']) count(IDBObjectStore.prototype, method, 'writes');
   count(Storage.prototype, 'setItem', 'writes');
   count(window, 'createImageBitmap', 'paintings');
-  count(CanvasRenderingContext2D.prototype, 'drawImage', 'paintings');
+  count(ImageBitmapRenderingContext.prototype, 'transferFromImageBitmap', 'paintings');
 
   // React gives a fibre a new first child whenever anything beneath it has rendered.
   const lastChildren = new Map();

@@ -86,6 +86,7 @@ test(
 
     await tapPage(page, 540, 720);
     await expect(entry(page)).toBeFocused();
+    await page.keyboard.press('Control+End');
     await page.keyboard.insertText('!');
     await button(page, 'Undo').tap();
     await saved().toMatchObject([saying(whole)]);
@@ -166,6 +167,7 @@ test(
     await tapPage(page, 400, 1000);
     await arrives(changing('element', text, { payload: { ...text.payload, text: 'Theirs' } }));
     await expect(entry(page)).toHaveValue('Ours');
+    await page.keyboard.press('Control+End');
     await page.keyboard.insertText(' and more');
     await button(page, 'Finish').tap();
     await saved().toEqual(

@@ -13,7 +13,8 @@ export function RasterView({ raster, width, height }: RasterViewProps) {
     // A raster that has been disposed of has no width.
     if (!canvas.current || raster.width === 0) return;
     Object.assign(canvas.current, { width: raster.width, height: raster.height });
-    canvas.current.getContext('2d')?.drawImage(raster, 0, 0);
+    // Without a GPU, a 2D canvas is copied again for every frame. The transfer uses a bitmap up, hence the clone.
+    canvas.current.getContext('bitmaprenderer')?.transferFromImageBitmap(structuredClone(raster));
   }, [raster]);
   return <canvas ref={canvas} style={{ display: 'block', width, height }} />;
 }
