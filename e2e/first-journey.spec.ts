@@ -21,6 +21,10 @@ import { choosePhotos } from './support/panels';
 import { centreOf, fingersOn } from './support/touch';
 
 const SERVER_FOLDER = fileURLToPath(new URL('../apps/server', import.meta.url));
+// `npm run check-install` names an installed command.
+const ENTRY = process.env.INSTALLED_COMMAND
+  ? [process.env.INSTALLED_COMMAND]
+  : ['--import', 'tsx', 'src/main.ts'];
 
 async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -40,7 +44,7 @@ async function startServer(port, dataDir) {
     DATABASE_URL: undefined,
     DRAW_AHEAD: 'false',
   };
-  const server = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const server = spawn(process.execPath, ENTRY, {
     cwd: SERVER_FOLDER,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,4 +1,7 @@
+import { delimiter } from 'node:path';
+import which from 'which';
 import { findChromium } from './chromium';
+import { startPostgres } from './postgres';
 import { shell } from './shell';
 
 const STEPS = {
@@ -11,20 +14,42 @@ const STEPS = {
 };
 
 const failed: string[] = [];
+const leftOut: string[] = [];
 
-async function step(name: string, command: string): Promise<void> {
+async function step(name: string, command: string, env = {}): Promise<void> {
   console.log(`\n== ${name}`);
-  if ((await shell`${command.split(' ')}`).failed) failed.push(name);
+  if ((await shell({ env })`${command.split(' ')}`).failed) failed.push(name);
 }
 
-for (const [name, command] of Object.entries(STEPS)) await step(name, command);
+function leaveOut(name: string, reason: string): void {
+  leftOut.push(name);
+  console.log(`\n== ${name} did not run: ${reason}`);
+  if (process.env.CI) failed.push(name);
+}
 
-if (findChromium() || !(await shell`pnpm --filter @junk-journal/e2e exec playwright install chromium`).failed) {
+// Without the variable, the server tests use PGlite.
+for (const [name, command] of Object.entries(STEPS)) await step(name, command, { TEST_DATABASE_URL: '' });
+
+const SERVER_TESTS = 'pnpm --filter @junk-journal/server run test';
+const postgres = await startPostgres();
+if (postgres) {
+  await step('Server tests on PostgreSQL', SERVER_TESTS, { TEST_DATABASE_URL: postgres.url });
+  await postgres.stop();
+} else leaveOut('Server tests on PostgreSQL', 'it is not installed. Install it, or set TEST_DATABASE_URL.');
+
+const nginx = which.sync('nginx', { nothrow: true, path: [process.env.PATH, '/usr/sbin'].join(delimiter) });
+if (nginx) await step('Proxy tests', `${SERVER_TESTS} nginx`, { TEST_NGINX: nginx });
+else leaveOut('Proxy tests', 'nginx is not installed.');
+
+if (
+  findChromium() ||
+  !(await shell`pnpm --filter @junk-journal/e2e exec playwright install chromium`).failed
+) {
   await step('Browser tests', 'pnpm --filter @junk-journal/e2e run e2e');
 } else {
-  console.log('\nThe browser tests did not run: there is no Chromium. Put one on PATH, or set CHROMIUM_PATH.');
-  if (process.env.CI) failed.push('Browser tests');
+  leaveOut('Browser tests', 'there is no Chromium. Put one on PATH, or set CHROMIUM_PATH.');
 }
 
+if (leftOut.length > 0) console.log(`\nDid not run: ${leftOut.join(', ')}`);
 console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}` : '\nEvery step that ran has passed.');
 process.exitCode = failed.length > 0 ? 1 : 0;

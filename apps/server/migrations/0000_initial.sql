@@ -18,6 +18,7 @@ CREATE TABLE "users" (
 	"timezone" text DEFAULT 'UTC' NOT NULL,
 	"cursor" bigint DEFAULT 0 NOT NULL,
 	"record_bytes" bigint DEFAULT 0 NOT NULL,
+	"rewinds" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -35,6 +36,12 @@ CREATE TABLE "assets" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"retired_at" timestamp with time zone,
 	"revision" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "feature_requests" (

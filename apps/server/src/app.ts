@@ -17,6 +17,7 @@ import { MAX_PICTURE_BYTES } from './lib/pictures';
 import { HttpProblem, notFound, replyWithProblem } from './lib/problems';
 import { serveSite } from './lib/sites';
 import { RESOURCES } from './routes';
+import { attemptStoreOn } from './services/attempts';
 import type { Settings } from './settings';
 
 declare module 'fastify' {
@@ -25,6 +26,8 @@ declare module 'fastify' {
     settings: Settings;
   }
 }
+
+const SLOWEST_REQUEST_MS = 5 * 60_000;
 
 /** Adds hooks and routes inside /api, ahead of the resources. Only the stand-in has one. */
 export type ApiExtension = (api: Parameters<FastifyPluginAsyncZod>[0]) => void;
@@ -41,6 +44,7 @@ async function serveApi(api: FastifyInstance, { extension }: { extension?: ApiEx
   await api.register(multipart, { limits: { fileSize: MAX_PICTURE_BYTES, files: 1, fields: 20 } });
   await api.register(rateLimit, {
     global: false,
+    store: attemptStoreOn(api.db),
     errorResponseBuilder: (_request, { after }) =>
       new HttpProblem(429, 'too-many-attempts', `Too many attempts. Try again in ${after}`),
   });
@@ -60,7 +64,14 @@ export async function buildApp(
   extension?: ApiExtension,
 ): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: settings.logLevel },
+    logger: {
+      level: settings.logLevel,
+      // The route and not the address, which can hold a search or a picture's key.
+      serializers: {
+        req: ({ method, routeOptions, ip }) => ({ method, url: routeOptions.url, remoteAddress: ip }),
+      },
+    },
+    requestTimeout: SLOWEST_REQUEST_MS,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: replyWithProblem,
     // Fastify's own limit would fail a start on a busy machine.

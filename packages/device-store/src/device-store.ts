@@ -80,6 +80,10 @@ export class DeviceStore {
     return this.confirmed.seen > 0;
   }
 
+  get isMidPull(): boolean {
+    return this.confirmed.seen !== this.confirmed.cursor;
+  }
+
   /** Shows an action at once and saves it in one write. Never rejects: see `saveFailure`. */
   commit(action: readonly Edit[]): Promise<void> {
     const changes = this.changesFor(action);

@@ -4,6 +4,7 @@ import { localDate } from '@junk-journal/rules';
 import { BATCH_LENGTH, firstBatch } from './batches';
 import { overtaken, releasable } from './held';
 import type { OutboxParts } from './parts';
+import { reoffer } from './reoffer';
 import { isAnySpared } from './spared';
 
 const SHORTEST_BATCH_LENGTH = 10_000;
@@ -18,6 +19,7 @@ export class Exchange {
   private batchLength = BATCH_LENGTH;
   private hasToday = false;
   private lastRelease = '';
+  private era: number | undefined;
 
   constructor(private readonly parts: OutboxParts) {}
 
@@ -38,6 +40,11 @@ export class Exchange {
     for (;;) {
       await this.pushUnsent();
       const page = await backend.pull(store.cursor);
+      this.enterEra(page.era);
+      if (page.rewoundTo !== undefined) {
+        await reoffer(this.parts, page.rewoundTo);
+        continue;
+      }
       await store.absorb(page);
       onUser?.(page.user);
       if (!page.more) {
@@ -50,6 +57,12 @@ export class Exchange {
         this.hasToday = true;
       }
     }
+  }
+
+  /** What a server acknowledged before it was restored has to be sent again. */
+  private enterEra(era: number | undefined): void {
+    if (era !== this.era) this.accepted.clear();
+    this.era = era;
   }
 
   private async pushUnsent(): Promise<void> {
@@ -82,8 +95,9 @@ export class Exchange {
     }
   }
 
-  private async takeReply(batch: PendingChange[], { refused, keptBothOn, missingMedia }: PushReply) {
+  private async takeReply(batch: PendingChange[], { refused, keptBothOn, missingMedia, era }: PushReply) {
     const { store } = this.parts;
+    this.enterEra(era);
     for (const key of missingMedia) {
       const isListed = store.pictures.state.getState().awaitingUpload.has(key);
       if (!isListed && (await store.pictures.has(key))) await store.pictures.setAwaitingUpload(key, true);

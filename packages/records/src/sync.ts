@@ -23,6 +23,9 @@ export const refusalSchema = z.object({
   message: z.string(),
 });
 
+/** Changes whenever the server is restored from a back-up, which may lack what it had acknowledged. */
+const eraSchema = countSchema.optional();
+
 /** Every change that is not refused is acknowledged. */
 export const pushReplySchema = z.object({
   refused: z.array(refusalSchema),
@@ -30,6 +33,7 @@ export const pushReplySchema = z.object({
   keptBothOn: z.array(idSchema),
   /** Pictures that the changes use and the server lacks. */
   missingMedia: z.array(mediaKeySchema),
+  era: eraSchema,
 });
 
 export type PulledRow = { [E in Entity]: { entity: E; record: RecordOf<E> } }[Entity];
@@ -49,6 +53,9 @@ export const pullReplySchema = z.object({
   gone: z.array(goneSchema),
   cursor: countSchema,
   more: z.boolean(),
+  era: eraSchema,
+  /** Sent instead of rows when a restore has lost some that the device holds: the cursor up to which both agree. */
+  rewoundTo: countSchema.optional(),
   user: userSchema,
 });
 

@@ -1,5 +1,6 @@
 export * from './tables/accounts';
 export * from './tables/assets';
+export * from './tables/attempts';
 export * from './tables/community';
 export * from './tables/reset-codes';
 export * from './tables/subscriptions';

@@ -7,23 +7,28 @@ import { assetFile, drawingDone, ensureAssetFile } from '../services/asset-pictu
 
 const REST_MS = 60;
 
-/** Draws the missing thumbnails one at a time, giving way to any picture that somebody is waiting for. */
-async function drawThumbnails(dataDir: string, ids: readonly string[], stop: AbortSignal): Promise<void> {
-  for (const id of ids) {
-    if (existsSync(assetFile(dataDir, id, 'thumb'))) continue;
+/** Every tile, then the Images at full size, which take seconds each. A sticker is quick enough to wait for. */
+const PICTURES_AHEAD = [
+  ...BUILT_IN_ASSETS.map(({ id }) => ({ id, size: 'thumb' as const })),
+  ...BUILT_IN_ASSETS.filter(({ type }) => type === 'image').map(({ id }) => ({ id, size: 'full' as const })),
+];
+
+/** Draws the missing pictures one at a time, giving way to any picture that somebody is waiting for. */
+async function drawMissing(dataDir: string, stop: AbortSignal): Promise<void> {
+  for (const { id, size } of PICTURES_AHEAD) {
+    if (existsSync(assetFile(dataDir, id, size))) continue;
     await rest(REST_MS);
     await drawingDone();
     if (stop.aborted) return;
-    await ensureAssetFile(dataDir, id, 'thumb');
+    await ensureAssetFile(dataDir, id, size);
   }
 }
 
-/** Once the server listens, gets every tile ready before it is first asked for. */
+/** Once the server listens, gets the catalogue's pictures ready before they are first asked for. */
 export function drawAhead(app: FastifyInstance): void {
   const stop = new AbortController();
   app.addHook('preClose', async () => stop.abort());
   app.addHook('onListen', async () => {
-    const ids = BUILT_IN_ASSETS.map(({ id }) => id);
-    drawThumbnails(app.settings.dataDir, ids, stop.signal).catch((error) => app.log.error(safeToLog(error)));
+    drawMissing(app.settings.dataDir, stop.signal).catch((error) => app.log.error(safeToLog(error)));
   });
 }

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
 import { safeToLog } from '../lib/problems';
+import { forgetOldAttempts } from '../services/attempts';
 import { accountsToPurge, purgeAccount } from './purge';
 
 const FIRST_RUN_MS = 60_000;
@@ -19,6 +20,7 @@ export function scheduleJobs(app: FastifyInstance, database: Database): void {
       if (signal.aborted) return;
       await purgeAccount(app.db, app.settings, userId, now).catch(report);
     }
+    await forgetOldAttempts(app.db);
     await database.vacuum?.();
   }
 

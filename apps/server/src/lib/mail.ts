@@ -8,7 +8,9 @@ export interface Mail {
 }
 
 /** Through the operator's SMTP server, or to the console when there is none. */
-export async function sendMail({ smtpUrl, mailFrom }: Settings, mail: Mail): Promise<void> {
+export async function sendMail({ smtpUrl, mailFrom, printsMail }: Settings, mail: Mail): Promise<void> {
   if (smtpUrl) await createTransport(smtpUrl).sendMail({ ...mail, from: mailFrom });
-  else console.log(`SMTP_URL is not set, so this was not mailed to ${mail.to}:\n${mail.text}`);
+  else if (printsMail)
+    console.log(`SMTP_URL is not set, so this was not mailed to ${mail.to}:\n${mail.text}`);
+  else throw new Error('A mail was not sent, because SMTP_URL is not set');
 }

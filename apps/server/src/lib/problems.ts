@@ -28,12 +28,16 @@ export function safeToLog(error: unknown): { message: string; query?: string; st
   return error instanceof Error ? { message: error.message, stack: error.stack } : { message: String(error) };
 }
 
-function describe(error: FastifyError): [number, Problem] | undefined {
+function describe(error: FastifyError, request: FastifyRequest): [number, Problem] | undefined {
   if (error instanceof HttpProblem) return [error.statusCode, { code: error.code, message: error.message }];
   if (hasZodFastifySchemaValidationErrors(error)) {
     const { instancePath = '', message = 'Invalid input' } = error.validation[0] ?? {};
     const field = instancePath.slice(1);
     return [400, { code: 'invalid', message: field ? `${message} (${field})` : message }];
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const megabytes = Math.floor(request.routeOptions.bodyLimit / 1e6);
+    return [413, { code: 'too-large', message: `This request can be up to ${megabytes} MB` }];
   }
   const status = error.statusCode ?? 500;
   if (status < 400 || status >= 500) return undefined;
@@ -41,7 +45,7 @@ function describe(error: FastifyError): [number, Problem] | undefined {
 }
 
 export function replyWithProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const known = describe(error);
+  const known = describe(error, request);
   if (!known) request.log.error(safeToLog(error));
   const [status, problem] = known ?? [
     500,

@@ -6,7 +6,13 @@ import { safeToLog } from './problems';
 export async function serve(name: string, build: () => Promise<FastifyInstance>): Promise<void> {
   try {
     const app = await build();
+    let isClosing = false;
+    // A connection that is busy at the signal would otherwise be kept alive, and hold up the exit.
+    app.server.on('request', (_request, response) =>
+      response.once('finish', () => isClosing && app.server.closeIdleConnections()),
+    );
     closeWithGrace({ delay: 20_000 }, async ({ err }) => {
+      isClosing = true;
       if (err) app.log.error(safeToLog(err));
       await app.close();
     });

@@ -8,6 +8,9 @@ import type { FastifyInstance } from 'fastify';
 import { writeWhole } from './files';
 import { notFound } from './problems';
 
+/** Marks a site that was compressed as it was packed. An installed package is never written to. */
+export const PACKED_MARK = 'packed.txt';
+
 const COMPRESSIBLE = /\.(js|css|wasm|json|svg|ttf|otf)$/;
 /** Expo and Vite name the files in these folders by their content. */
 const NAMED_BY_CONTENT = /^(\/admin)?\/(_expo\/static|assets)\//;
@@ -18,8 +21,9 @@ const ENCODERS = {
 };
 
 /** Writes compressed twins beside a build's files, where they are missing or older. */
-export async function precompress(root: string): Promise<void> {
-  const files = (await readdir(root, { recursive: true })).filter((name) => COMPRESSIBLE.test(name));
+export async function precompress(root: string, wanted = COMPRESSIBLE): Promise<void> {
+  if (existsSync(join(root, PACKED_MARK))) return;
+  const files = (await readdir(root, { recursive: true })).filter((name) => wanted.test(name));
   for (const file of files.map((name) => join(root, name))) {
     const source = await stat(file);
     if (!source.isFile()) continue;

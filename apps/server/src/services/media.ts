@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { and, eq, inArray, sum } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { media } from '../db/schema';
-import { writeWhole } from '../lib/files';
+import { unlessMissing, writeWhole } from '../lib/files';
 import { cleanPicture } from '../lib/pictures';
 import { HttpProblem } from '../lib/problems';
 import type { Settings } from '../settings';
@@ -53,7 +53,6 @@ export async function readMedia(db: Db, settings: Settings, ownerId: string, key
     .select()
     .from(media)
     .where(ownKeys(ownerId, [key]));
-  return (
-    row && { contentType: row.contentType, data: await readFile(join(mediaFolder(settings, ownerId), key)) }
-  );
+  const data = row && (await unlessMissing(readFile(join(mediaFolder(settings, ownerId), key))));
+  return data && { contentType: row.contentType, data };
 }

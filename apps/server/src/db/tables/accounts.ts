@@ -1,4 +1,4 @@
-import { bigint, boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const instant = () => timestamp({ withTimezone: true });
 export const counter = () => bigint({ mode: 'number' });
@@ -18,6 +18,8 @@ export const users = pgTable('users', {
   /** The number of the last synced row written. Raised only under this row's lock. */
   cursor: counter().notNull().default(0),
   recordBytes: counter().notNull().default(0),
+  /** For each restore from a back-up: where the counter stood in the back-up, and where it went on from. */
+  rewinds: jsonb().$type<{ kept: number; resumed: number }[]>().notNull().default([]),
 });
 
 /** A column that ties a row to an account, and takes it along when the account is deleted. */

@@ -1,4 +1,4 @@
-import type { Gone } from '@junk-journal/records';
+import type { Gone, PullReply } from '@junk-journal/records';
 import { dailyJournalId, dailyPageId } from '@junk-journal/rules';
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
@@ -6,6 +6,7 @@ import { syncedRows, type UserRow } from '../../db/schema';
 import { builtOnce } from '../../lib/prepared';
 import type { Settings } from '../../settings';
 import { toUser } from '../accounts';
+import { eraOf, rewoundTo } from './rewinds';
 
 const { ownerId, id, entity, parentId, record, binnedAt } = syncedRows;
 
@@ -16,7 +17,11 @@ const sentRecord = sql<string | null>`
 type SentRow = Pick<Gone, 'entity' | 'id'> & { parentId: string | null; json: string | null };
 
 /** A `PullReply` as text. Records go out as they are stored, unparsed. */
-function replyText(found: SentRow[], user: UserRow, position: { cursor: number; more: boolean }): string {
+function replyText(
+  found: SentRow[],
+  user: UserRow,
+  position: Pick<PullReply, 'cursor' | 'more' | 'rewoundTo'>,
+): string {
   const rows = found.flatMap((row) => (row.json ? `{"entity":"${row.entity}","record":${row.json}}` : []));
   const gone = found
     .filter((row) => !row.json)
@@ -25,7 +30,7 @@ function replyText(found: SentRow[], user: UserRow, position: { cursor: number; 
       id: row.id,
       pageId: row.entity === 'element' ? row.parentId : null,
     }));
-  return `{"rows":[${rows.join()}],${JSON.stringify({ gone, ...position, user: toUser(user) }).slice(1)}`;
+  return `{"rows":[${rows.join()}],${JSON.stringify({ gone, ...position, era: eraOf(user), user: toUser(user) }).slice(1)}`;
 }
 
 const rowsSince = builtOnce((db) => {
@@ -59,9 +64,9 @@ const rowsSince = builtOnce((db) => {
 });
 
 /** The next page of what has changed, in the order in which it changed. */
-export async function pull(db: Db, { pullPage }: Settings, user: UserRow, cursor: number): Promise<string> {
-  // Only a server restored from a back-up is behind a device, which then has to read everything again.
-  const since = cursor > user.cursor ? 0 : cursor;
+export async function pull(db: Db, { pullPage }: Settings, user: UserRow, since: number): Promise<string> {
+  const agreed = rewoundTo(user, since);
+  if (agreed !== undefined) return replyText([], user, { cursor: since, more: false, rewoundTo: agreed });
   const found = await rowsSince(db).execute({ ownerId: user.id, since, ...pullPage });
   const last = found.at(-1);
   return replyText(found, user, { cursor: last?.seq ?? since, more: last?.more ?? false });

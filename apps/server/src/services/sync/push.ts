@@ -13,6 +13,7 @@ import type { Settings } from '../../settings';
 import { underUserLock } from '../user-lock';
 import { mergeChanges } from './merge';
 import { describeIssue } from './refusals';
+import { eraOf } from './rewinds';
 
 const TIMEZONE = /^[\w+\-:/]+$/;
 
@@ -34,7 +35,7 @@ export async function push(
     if (timezone && timezone !== user.timezone && TIMEZONE.test(timezone)) {
       await tx.update(users).set({ timezone }).where(eq(users.id, userId));
     }
-    return mergeChanges(tx, settings, user, wellFormed);
+    return { ...(await mergeChanges(tx, settings, user, wellFormed)), era: eraOf(user) };
   });
   return { ...reply, refused: [...malformed, ...reply.refused] };
 }
