@@ -20,6 +20,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().default('Junk Journal <no-reply@localhost>'),
   TEST_STORE: z.stringbool().optional(),
+  SIGN_INS_PER_MINUTE: z.coerce.number().int().min(1).default(20),
   NODE_ENV: z.string().optional(),
   DRAW_AHEAD: z.stringbool().default(true),
 });
@@ -61,7 +62,7 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env) {
     /** Whether the test store's receipts, which cost nothing, give Premium. */
     testStore: env.TEST_STORE ?? !isDeployed,
     passwordCost: 11,
-    signInsPerMinute: 20,
+    signInsPerMinute: env.SIGN_INS_PER_MINUTE,
     recordBytesPerAccount: 2_000_000_000,
     mediaBytesPerAccount: 20_000_000_000,
   };
