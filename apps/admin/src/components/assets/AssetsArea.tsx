@@ -2,8 +2,8 @@ import { listAssets, listUnpublishedAssets } from '@junk-journal/backend-client'
 import { useState } from 'react';
 import { usePaged } from '../../lib/server-data';
 import { backend } from '../../lib/session';
-import { Labelled } from '../ui/Labelled';
 import { PagedList } from '../ui/PagedList';
+import { SearchBox } from '../ui/SearchBox';
 import { Tick } from '../ui/Tick';
 import { AssetCard } from './AssetCard';
 import { CategorySelect } from './CategorySelect';
@@ -23,15 +23,7 @@ export function AssetsArea() {
     <>
       <UploadForm onUploaded={() => setFilter({ ...EVERYTHING, unpublished: true })} />
       <search className="flex flex-wrap items-end gap-3">
-        <Labelled label="Search">
-          <input
-            type="search"
-            value={q}
-            maxLength={100}
-            className="control"
-            onChange={({ target }) => setFilter({ ...filter, q: target.value })}
-          />
-        </Labelled>
+        <SearchBox value={q} onChange={(words) => setFilter({ ...filter, q: words })} />
         <CategorySelect
           value={category}
           onChange={({ target }) => setFilter({ ...filter, category: target.value })}

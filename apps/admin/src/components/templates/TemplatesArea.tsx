@@ -2,8 +2,8 @@ import { listRetiredTemplates, listTemplates } from '@junk-journal/backend-clien
 import { useState } from 'react';
 import { usePaged } from '../../lib/server-data';
 import { backend } from '../../lib/session';
-import { Labelled } from '../ui/Labelled';
 import { PagedList } from '../ui/PagedList';
+import { SearchBox } from '../ui/SearchBox';
 import { Tick } from '../ui/Tick';
 import { PublishForm } from './PublishForm';
 import { TemplateCard } from './TemplateCard';
@@ -22,15 +22,7 @@ export function TemplatesArea() {
     <>
       <PublishForm onPublished={() => setFilter(EVERYTHING)} />
       <search className="flex flex-wrap items-end gap-3">
-        <Labelled label="Search">
-          <input
-            type="search"
-            value={q}
-            maxLength={100}
-            className="control"
-            onChange={({ target }) => setFilter({ ...filter, q: target.value })}
-          />
-        </Labelled>
+        <SearchBox value={q} onChange={(words) => setFilter({ ...filter, q: words })} />
         <Tick
           label="Retired"
           checked={retired}

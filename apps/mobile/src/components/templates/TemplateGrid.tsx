@@ -1,6 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useMeasuredSize } from '@/lib/use-measured-size';
 import type { TemplateEntry } from '@/stores/templates';
 import { space } from '@/theme';
@@ -9,15 +8,15 @@ import { TemplateTile, type TemplateTileProps } from './TemplateTile';
 interface TemplateGridProps
   extends
     Pick<TemplateTileProps, 'date' | 'onPress'>,
-    Pick<FlashListProps<TemplateEntry>, 'refreshing' | 'onRefresh' | 'onEndReached'> {
+    Pick<FlatListProps<TemplateEntry>, 'refreshing' | 'onRefresh' | 'onEndReached'> {
   entries: readonly TemplateEntry[];
   empty: ReactElement;
 }
 
 const NARROWEST_CELL = 170;
 const GAP = space.lg;
-const UNANCHORED = { disabled: true };
 
+// Not a FlashList: under another screen in a browser, that measures no height and so mounts, and paints, every tile.
 export function TemplateGrid({ entries, empty, date, onPress, ...list }: TemplateGridProps) {
   const [size, onLayout] = useMeasuredSize();
   const room = (size?.width ?? 0) - GAP;
@@ -26,19 +25,19 @@ export function TemplateGrid({ entries, empty, date, onPress, ...list }: Templat
   return (
     <View testID="template-grid" style={styles.frame} onLayout={onLayout}>
       {size && (
-        <FlashList
+        <FlatList
+          key={columns}
           {...list}
           data={entries}
           numColumns={columns}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <View style={styles.cell}>
-              <TemplateTile entry={item} date={date} width={width} onPress={onPress} />
-            </View>
-          )}
-          maintainVisibleContentPosition={UNANCHORED}
+          renderItem={({ item }) => <TemplateTile entry={item} date={date} width={width} onPress={onPress} />}
+          initialNumToRender={3}
+          maxToRenderPerBatch={2}
+          windowSize={3}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
+          columnWrapperStyle={styles.row}
           ListEmptyComponent={empty}
         />
       )}
@@ -48,6 +47,6 @@ export function TemplateGrid({ entries, empty, date, onPress, ...list }: Templat
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  content: { paddingHorizontal: GAP / 2, paddingBottom: space.lg },
-  cell: { alignItems: 'center', paddingVertical: space.sm },
+  content: { flexGrow: 1, paddingHorizontal: GAP, paddingBottom: space.lg },
+  row: { gap: GAP, paddingVertical: space.sm },
 });
