@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { useMeasuredSize } from '@/lib/use-measured-size';
 import type { TemplateEntry } from '@/stores/templates';
 import { space } from '@/theme';
-import { TemplateTile, type TemplateTileProps } from './TemplateTile';
+import { TemplateTile, tileHeightFor, type TemplateTileProps } from './TemplateTile';
 
 interface TemplateGridProps
   extends
@@ -16,12 +16,13 @@ interface TemplateGridProps
 const NARROWEST_CELL = 170;
 const GAP = space.lg;
 
-// Not a FlashList: under another screen in a browser, that measures no height and so mounts, and paints, every tile.
+// Rows are reckoned, not measured: under another screen in a browser they measure nothing, and all would be painted.
 export function TemplateGrid({ entries, empty, date, onPress, ...list }: TemplateGridProps) {
   const [size, onLayout] = useMeasuredSize();
   const room = (size?.width ?? 0) - GAP;
   const columns = Math.max(2, Math.floor(room / NARROWEST_CELL));
   const width = Math.floor(room / columns) - GAP;
+  const rowHeight = Math.ceil(tileHeightFor(width, useWindowDimensions().fontScale)) + space.xs;
   return (
     <View testID="template-grid" style={styles.frame} onLayout={onLayout}>
       {size && (
@@ -37,7 +38,8 @@ export function TemplateGrid({ entries, empty, date, onPress, ...list }: Templat
           windowSize={3}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
-          columnWrapperStyle={styles.row}
+          columnWrapperStyle={[styles.row, { height: rowHeight }]}
+          getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
           ListEmptyComponent={empty}
         />
       )}
@@ -48,5 +50,5 @@ export function TemplateGrid({ entries, empty, date, onPress, ...list }: Templat
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: GAP, paddingBottom: space.lg },
-  row: { gap: GAP, paddingVertical: space.sm },
+  row: { gap: GAP, paddingTop: space.xs },
 });

@@ -6,7 +6,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { useIsFavourite } from '@/stores/favourites';
 import { useTemplateContent } from '@/stores/template-content';
 import type { TemplateEntry } from '@/stores/templates';
-import { space } from '@/theme';
+import { space, typeScale } from '@/theme';
 import { TemplatePicture } from './TemplatePicture';
 import { useIsLocked } from './use-lock';
 
@@ -19,6 +19,12 @@ export interface TemplateTileProps {
 
 /** Of a tile, the share that a journal's cover and its first page each take. */
 const BOOK_SHARE = 0.74;
+const CAPTION_GAP = 6;
+const CAPTION_LINES = 2;
+
+/** With room for the longest caption. */
+export const tileHeightFor = (width: number, fontScale: number): number =>
+  pageHeightFor(width) + CAPTION_GAP + CAPTION_LINES * typeScale.label.lineHeight * fontScale;
 
 export function TemplateTile({ entry, date, width, onPress }: TemplateTileProps) {
   const { title, kind, likeCount = 0 } = entry;
@@ -48,7 +54,7 @@ export function TemplateTile({ entry, date, width, onPress }: TemplateTileProps)
         </View>
       </View>
       <View style={styles.caption}>
-        <Text variant="label" numberOfLines={2} style={styles.title}>
+        <Text variant="label" numberOfLines={CAPTION_LINES} style={styles.title}>
           {title}
         </Text>
         {likeCount > 0 && (
@@ -65,7 +71,7 @@ export function TemplateTile({ entry, date, width, onPress }: TemplateTileProps)
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 6 },
+  tile: { gap: CAPTION_GAP },
   pictures: { alignItems: 'flex-end' },
   cover: { position: 'absolute', left: 0, bottom: 0 },
   badges: { position: 'absolute', right: space.xs, bottom: space.xs, flexDirection: 'row', gap: space.xs },
