@@ -263,13 +263,13 @@ test('a full page says so and keeps what it has', { tag }, async ({ account, dev
   await expect(button(page, 'Undo')).toBeDisabled();
 
   await page.keyboard.press('v');
-  await tapPage(page, 60, 60);
+  await tapPage(page, 1010, 760);
   await page.keyboard.press('Delete');
   await page.keyboard.press('d');
   await fingers.drag(at(100, 1000), at(900, 1000));
   await fingers.drag(at(100, 1050), at(900, 1050));
   await saved().toMatchObject([
-    ...things.slice(1).map(({ x, y }) => ({ x, y })),
+    ...things.slice(0, -1).map(({ x, y }) => ({ x, y })),
     { payload: { breaks: [expect.any(Number)] } },
   ]);
 });
