@@ -44,7 +44,7 @@ async function copyFiles(owner: string, wanted: RegExp): Promise<void> {
   }
 }
 
-// The root's own dependencies hold native code or WebAssembly, and are installed with the package.
+// The root's own dependencies hold native code or read files of their own, and are installed with the package.
 const common = {
   bundle: true,
   platform: 'node',

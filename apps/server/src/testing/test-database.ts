@@ -15,7 +15,7 @@ export async function createPostgresDatabase(serverUrl: string) {
   return {
     url: url.href,
     async drop(): Promise<void> {
-      await server.query(`drop database ${name} with (force)`);
+      await server.query(`drop database ${name}`);
       await server.end();
     },
   };

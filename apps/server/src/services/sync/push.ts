@@ -6,7 +6,7 @@ import {
   type Refusal,
 } from '@junk-journal/records';
 import { eq } from 'drizzle-orm';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Db } from '../../db/database';
 import { users } from '../../db/schema';
 import type { Settings } from '../../settings';
@@ -16,6 +16,8 @@ import { describeIssue } from './refusals';
 import { eraOf } from './rewinds';
 
 const TIMEZONE = /^[\w+\-:/]+$/;
+/** A stroke has thousands of numbers to check. */
+const compiledChangeSchema = z.compile(pendingChangeSchema);
 
 export async function push(
   db: Db,
@@ -26,7 +28,7 @@ export async function push(
   const wellFormed: PendingChange[] = [];
   const malformed: Refusal[] = [];
   for (const change of changes) {
-    const { data, error } = pendingChangeSchema.safeParse(change);
+    const { data, error } = compiledChangeSchema.safeParse(change);
     if (error) malformed.push({ changeId: change.id, code: 'invalid', message: describeIssue(error) });
     else wellFormed.push(data);
   }

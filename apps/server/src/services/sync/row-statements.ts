@@ -1,0 +1,69 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { receipts, syncedRows, users } from '../../db/schema';
+import { statement } from '../../lib/prepared';
+
+const { id, entity, parentId, date, provenance, record } = syncedRows;
+export const OUTLINE = { id, entity, parentId, date, provenance };
+
+const owner = sql`${sql.placeholder('ownerId')}::uuid`;
+
+/** A list as one parameter, so that a statement does not change with its length. */
+const list = (name: string, type: 'uuid' | 'text' | 'bigint' | 'boolean') =>
+  sql`${sql.placeholder(name)}::${sql.raw(type)}[]`;
+
+/** The limit keeps it a look-up by key. A plan made while accounts are small might else read a whole account. */
+const rowWith = (rowId: SQL) =>
+  sql`lateral (select * from ${syncedRows} where owner_id = ${owner} and id = ${rowId} limit 1) as stored`;
+
+/** The rows with these ids, and their parents where those are deleted. */
+export const selectRows = statement(
+  'select_rows',
+  sql`
+    with found as (select stored.* from unnest(${list('ids', 'uuid')}) as wanted(id), ${rowWith(sql`wanted.id`)})
+    select id, entity, parent_id, date, provenance, record from found
+    union all
+    select id, entity, stored.parent_id, date, provenance, record
+    from (select distinct parent_id from found) as child, ${rowWith(sql`child.parent_id`)}
+    where binned_at is not null`,
+  { ...OUTLINE, record },
+);
+
+export const selectReceipts = statement<{ changeId: string }>(
+  'select_receipts',
+  sql`
+    select change_id from unnest(${list('changeIds', 'uuid')}) as wanted(id),
+      lateral (select change_id from ${receipts} where owner_id = ${owner} and change_id = wanted.id limit 1) as kept`,
+  { changeId: receipts.changeId },
+);
+
+/** Writes rows, receipts and the account's counter. */
+export const writeRows = statement(
+  'write_rows',
+  sql`
+    with given as (
+      select * from unnest(
+        ${list('ids', 'uuid')}, ${list('entities', 'text')}, ${list('parentIds', 'uuid')}, ${list('seqs', 'bigint')},
+        ${list('records', 'text')}, ${list('provenances', 'text')}, ${list('sizes', 'bigint')},
+        ${list('dates', 'text')}, ${list('mediaKeys', 'text')}, ${list('binned', 'boolean')}
+      ) as given(id, entity, parent_id, seq, record, provenance, bytes, date, media_key, is_binned)
+    ), saved as (
+      insert into ${syncedRows} as stored
+        (owner_id, id, entity, parent_id, seq, record, provenance, bytes, date, media_key, binned_at)
+      select ${owner}, id, entity, parent_id, seq, record::json, provenance::json, bytes, date, media_key,
+        case when is_binned then now() end
+      from given
+      on conflict (owner_id, id) do update set
+        parent_id = excluded.parent_id, seq = excluded.seq, record = excluded.record, date = excluded.date,
+        provenance = excluded.provenance, bytes = excluded.bytes, media_key = excluded.media_key,
+        binned_at = case when excluded.binned_at is not null then coalesce(stored.binned_at, now()) end
+    ), receipted as (
+      insert into ${receipts} (owner_id, change_id)
+      select ${owner}, unnest(${list('changeIds', 'uuid')})
+      on conflict do nothing
+    )
+    update ${users} set cursor = ${sql.placeholder('cursor')}, record_bytes = record_bytes + (
+      -- The parts of one statement do not see each other's writes, so the stored sizes are the former ones.
+      select coalesce(sum(given.bytes - coalesce(stored.bytes, 0)), 0)
+      from given left join ${rowWith(sql`given.id`)} on true
+    ) where id = ${owner}`,
+);
