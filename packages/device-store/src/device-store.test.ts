@@ -150,6 +150,15 @@ describe('the device store', () => {
     expect(elements()).toHaveLength(1);
   });
 
+  it('has nothing to undo in a move that has been moved again', async () => {
+    const { store, page, elements } = await withPage();
+    await store.commit([adding('element', ink(page.id))]);
+    const move = [changing('element', elements()[0], { x: 1 })];
+    await store.commit(move);
+    await store.commit([changing('element', elements()[0], { x: 2 })]);
+    expect(await store.undo(move)).toEqual([]);
+  });
+
   it('leaves a deleted page deleted when the app only ensures it', async () => {
     const { store, page } = await withPage();
     await store.commit([removing('page', page)]);

@@ -49,13 +49,8 @@ export function undoable(action: readonly Edit[], view: View): Edit[] {
     if (!edit.before) return [{ ...edit, onlyIfAbsent: false }];
     if (!current) return [];
     if (edit.after) {
-      return [
-        {
-          entity: edit.entity,
-          before: current,
-          after: putBack(edit.entity, current, edit.before, edit.after),
-        } as Edit,
-      ];
+      const after = putBack(edit.entity, current, edit.before, edit.after);
+      return dequal(after, current) ? [] : [{ entity: edit.entity, before: current, after } as Edit];
     }
     if (holdsOtherWork(view, edit.before, current, removedIds)) return [];
     removedIds.add(current.id);

@@ -21,6 +21,7 @@ export default function TabsLayout() {
         headerShown: false,
         tabBarActiveTintColor: palette.primaryStrong,
         tabBarInactiveTintColor: palette.secondaryText,
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         // The negative margin gives the longest name room on a narrow phone.
         tabBarLabelStyle: { ...typeScale.caption, fontWeight: '600', marginHorizontal: -space.xs },

@@ -53,6 +53,6 @@ const useStyles = themedStyles((palette) => ({
   table: { overflow: 'hidden' },
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderColor: palette.border },
-  cell: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.sm + 2 },
+  cell: { flex: 1, minWidth: 0, paddingHorizontal: space.md, paddingVertical: space.sm + 2 },
   premium: { backgroundColor: palette.premiumTint },
 }));

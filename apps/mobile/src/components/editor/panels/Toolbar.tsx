@@ -39,6 +39,7 @@ export function Toolbar({ active, onPress }: ToolbarProps) {
             active={active[tool]}
             aria-expanded={active[tool]}
             captionless={width / fontScale < ROOM_FOR_CAPTIONS}
+            style={styles.tool}
             onPress={() => onPress(tool)}
           />
         ))}
@@ -54,6 +55,7 @@ const useStyles = themedStyles((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.border,
   },
+  tool: { flexShrink: 1 },
   tools: {
     width: '100%',
     maxWidth: READING_WIDTH,
