@@ -12,8 +12,8 @@ export interface ReminderPlan {
 }
 
 const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
-/** With two opened dates, the plan still keeps under the 64 pending notifications that iOS allows. */
-const WEEKS_AHEAD = 26;
+/** How many pending notifications iOS keeps. */
+const MOST_PENDING = 64;
 
 /**
  * Reminders for every day but the opened ones, which lie in the coming week. A repeating reminder cannot skip a day
@@ -21,10 +21,12 @@ const WEEKS_AHEAD = 26;
  */
 export function reminderPlan(openedDates: readonly string[]): ReminderPlan {
   const skipped = openedDates.map(weekdayOf);
+  const weekdays = WEEKDAYS.filter((weekday) => !skipped.includes(weekday));
+  const weeksAhead = Math.floor((MOST_PENDING - weekdays.length) / openedDates.length);
   return {
-    weekdays: WEEKDAYS.filter((weekday) => !skipped.includes(weekday)),
+    weekdays,
     dates: openedDates.flatMap((date) =>
-      Array.from({ length: WEEKS_AHEAD }, (_, week) => addDays(date, 7 * (week + 1))),
+      Array.from({ length: weeksAhead }, (_, week) => addDays(date, 7 * (week + 1))),
     ),
   };
 }
