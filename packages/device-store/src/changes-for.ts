@@ -62,7 +62,7 @@ function differences(entity: Entity, before: SyncedRecord, after: SyncedRecord):
 }
 
 function recordBodies(edit: RecordEdit, current?: SyncedRecord): ChangeBody[] {
-  if (!edit.after) return [{ type: 'remove' }];
+  if (!edit.after) return [{ type: 'remove', ...(edit.skipsBin && { skipsBin: true }) }];
   if (!edit.before) {
     if (edit.onlyIfAbsent && current) return [];
     return [{ type: edit.onlyIfAbsent ? 'ensure' : 'add', record: edit.after, anchor: edit.anchor }];

@@ -6,6 +6,7 @@ import {
   changing,
   colourCover,
   ensuring,
+  daysLeftInBin,
   freshElement,
   freshJournal,
   freshPage,
@@ -157,6 +158,19 @@ describe('the device store', () => {
     await store.commit(move);
     await store.commit([changing('element', elements()[0], { x: 2 })]);
     expect(await store.undo(move)).toEqual([]);
+  });
+
+  it('puts an undone restore back in the bin, but not an undone addition', async () => {
+    const { store, journal, page } = await withPage();
+    const pageNow = ({ id }) => store.snapshot.tables.page.get(id);
+    await store.commit([removing('page', page)]);
+    const added = freshPage({ id: randomUUID(), journalId: journal.id });
+    for (const action of [[adding('page', pageNow(page))], [addingPage(added, 'end')]]) {
+      await store.commit(action);
+      await store.undo(action);
+    }
+    expect(daysLeftInBin(pageNow(page).deletedAt)).toBe(30);
+    expect(daysLeftInBin(pageNow(added).deletedAt)).toBeLessThan(0);
   });
 
   it('leaves a deleted page deleted when the app only ensures it', async () => {

@@ -54,6 +54,8 @@ export function undoable(action: readonly Edit[], view: View): Edit[] {
     }
     if (holdsOtherWork(view, edit.before, current, removedIds)) return [];
     removedIds.add(current.id);
-    return [{ ...edit, before: current } as Edit];
+    // What was restored goes back to the bin, and what was new does not.
+    const skipsBin = (edit.entity === 'page' || edit.entity === 'journal') && !edit.before.deletedAt;
+    return [{ ...edit, before: current, skipsBin } as Edit];
   });
 }

@@ -17,7 +17,8 @@ export type ChangeBody =
   /** A new payload, with the whole element and the earlier writes that its author knowingly replaced. */
   | { type: 'write'; record: PageElement; replaces: string[] }
   | { type: 'move'; journalId: string; anchor: Anchor }
-  | { type: 'remove' };
+  /** `skipsBin` takes back an addition, which leaves nothing worth restoring. */
+  | { type: 'remove'; skipsBin?: boolean };
 
 const envelopeSchema = z.object({
   id: idSchema,
@@ -66,7 +67,7 @@ function bodySchemasFor(entity: Entity): z.ZodType[] {
   };
   return [
     z.object({ type: z.literal(['add', 'ensure']), record, anchor: anchorSchema.optional() }),
-    z.object({ type: z.literal('remove') }),
+    z.object({ type: z.literal('remove'), skipsBin: z.boolean().optional() }),
     ...(groups.length > 0 ? [z.object({ type: z.literal('set'), fields: z.union(groupSchemas) })] : []),
     ...(sets.length > 0 ? [z.discriminatedUnion('field', toggleSchemas as unknown as Alternatives)] : []),
     ...(particular[entity] ?? []),

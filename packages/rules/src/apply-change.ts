@@ -3,6 +3,9 @@ import { NO_CONTENT } from './fresh';
 
 // What a change does once it counts. The server decides whether it does; a device assumes that its own will.
 
+/** The deletion date of a record that skips the bin: its time there is already up. */
+const LONG_AGO = new Date(0).toISOString();
+
 export function touched<Kept extends Tracked>(
   record: Kept,
   change: Pick<PendingChange, 'version' | 'at'>,
@@ -45,7 +48,10 @@ export function applyToRecord(
     case 'add':
       return touched({ ...current, deletedAt: null }, change);
     case 'remove':
-      return touched({ ...current, deletedAt: current.deletedAt ?? change.at }, change);
+      return touched(
+        { ...current, deletedAt: current.deletedAt ?? (body.skipsBin ? LONG_AGO : change.at) },
+        change,
+      );
     case 'move':
       return touched({ ...current, journalId: body.journalId }, change);
     default:

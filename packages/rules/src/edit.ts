@@ -14,6 +14,8 @@ export type RecordEdit = {
     anchor?: Anchor;
     /** Made by the app, not asked for: it never brings back something that the user deleted. */
     onlyIfAbsent?: boolean;
+    /** A removal that only takes back an addition. */
+    skipsBin?: boolean;
   };
 }[Entity];
 
