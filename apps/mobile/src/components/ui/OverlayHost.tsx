@@ -1,8 +1,10 @@
 import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { outOfReach } from '@/lib/out-of-reach';
 import { useOverlays } from './overlays';
+import { guardLastTap, noteTap } from './tap-guard';
+import { TapGuard } from './TapGuard';
 
 interface OverlayHostProps {
   children: ReactNode;
@@ -13,17 +15,23 @@ export function OverlayHost({ children }: OverlayHostProps) {
   // An overlay belongs to the screen that opened it, and waits there while another is pushed on top.
   const overlays = [...useOverlays((state) => state.shown)];
   const topId = overlays.findLast(([, overlay]) => overlay.path === path)?.[0];
+  useLayoutEffect(guardLastTap, [path, topId]);
   return (
-    <>
+    <View style={styles.app} onTouchEnd={noteTap}>
       <View style={styles.app} {...outOfReach(topId !== undefined)}>
         {children}
       </View>
       {overlays.map(([id, overlay]) => (
-        <View key={id} style={[StyleSheet.absoluteFill, overlay.path !== path && styles.waiting]} {...outOfReach(id !== topId)}>
+        <View
+          key={id}
+          style={[StyleSheet.absoluteFill, overlay.path !== path && styles.waiting]}
+          {...outOfReach(id !== topId)}
+        >
           {overlay.content}
         </View>
       ))}
-    </>
+      <TapGuard />
+    </View>
   );
 }
 
