@@ -111,6 +111,8 @@ test(
     const from = await centreOf(day(page, '2026-05-13'));
     await (await fingersOn(page)).drag(from, { ...from, x: from.x + 150 });
     await expect(page.getByRole('heading', { name: 'April 2026' })).toBeVisible();
+    await day(page, '2026-04-15').tap();
+    await expect(page.getByRole('alertdialog', { name: /15 April 2026/ })).toBeVisible();
   },
 );
 

@@ -1,4 +1,4 @@
-import { nameDate, type DateStyle, type TimeOfDay, type Weekday } from '@junk-journal/rules';
+import { nameDate, yearOf, type DateStyle, type TimeOfDay, type Weekday } from '@junk-journal/rules';
 import { getCalendars, getLocales } from 'expo-localization';
 import { getWeekStartByLocale } from 'weekstart';
 
@@ -15,6 +15,10 @@ export const deviceTimeZone = (): string | null => getCalendars()[0].timeZone;
 
 /** A `YYYY-MM-DD` date as this user writes it. */
 export const formatDate = (date: string, style: DateStyle = 'date'): string => nameDate(date, style, locale);
+
+/** For a tight spot: the year is named only when it is not that of `today`. */
+export const formatBriefly = (date: string, today: string): string =>
+  formatDate(date, yearOf(date) === yearOf(today) ? 'day-month' : 'short-date');
 
 /** A moment whose time in UTC is the given one. */
 export const momentOfTime = ({ hour, minute }: TimeOfDay): Date =>

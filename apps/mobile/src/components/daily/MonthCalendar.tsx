@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, Text } from '@/components/ui';
 import { formatDate, weekStart } from '@/lib/locale';
 import { openPage } from '@/lib/navigation';
+import { hasJustSwiped } from '@/lib/use-swiping';
 import { space, TOUCH_TARGET } from '@/theme';
 import { DayCell } from './DayCell';
 import { DayOffer } from './DayOffer';
@@ -23,7 +24,6 @@ const BORDERS = 2;
 
 export function MonthCalendar({ days, month, width, onChangeMonth }: MonthCalendarProps) {
   const [offered, setOffered] = useState<string>();
-  const [isMoving, setMoving] = useState(false);
   const first = startOfMonth(month);
   // On the narrowest phones the margin goes to the days, which need it more.
   const margin = width >= 7 * TOUCH_TARGET + 2 * space.sm ? space.sm : 0;
@@ -31,8 +31,7 @@ export function MonthCalendar({ days, month, width, onChangeMonth }: MonthCalend
   const step = (months: number) => onChangeMonth(addMonths(first, months));
 
   function openDay(date: string) {
-    // A mouse ends its drag with a click on the day that it began on.
-    if (isMoving) return;
+    if (hasJustSwiped()) return;
     const page = days.pages.get(date);
     if (page) openPage(page.id);
     else setOffered(date);
@@ -52,7 +51,7 @@ export function MonthCalendar({ days, month, width, onChangeMonth }: MonthCalend
           </Text>
         ))}
       </View>
-      <SwipePager width={width} onStep={step} onMoving={setMoving}>
+      <SwipePager width={width} onStep={step}>
         {monthGrid(first, weekStart).map((week, row) => (
           <View key={`${first} ${row}`} style={styles.week}>
             {week.map((date, column) =>

@@ -7,14 +7,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { noteSwipe, useSwiping } from '@/lib/use-swiping';
 import { duration } from '@/theme';
 
 interface SwipePagerProps {
   width: number;
   /** 1 after a swipe to the left, -1 after one to the right. */
   onStep: (step: number) => void;
-  /** True from the start of a swipe until the content is at rest. */
-  onMoving: (isMoving: boolean) => void;
   children: ReactNode;
 }
 
@@ -24,19 +23,20 @@ const TURNING_DISTANCE = 56;
 const FLICK_REACH = 0.1;
 
 /** Follows a sideways swipe, and leaves upright ones to the screen's scrolling. */
-export function SwipePager({ width, onStep, onMoving, children }: SwipePagerProps) {
+export function SwipePager({ width, onStep, children }: SwipePagerProps) {
   const offset = useSharedValue(0);
+  const isSwiping = useSwiping();
   const swipe = Gesture.Pan()
     .activeOffsetX([-SLACK, SLACK])
     .failOffsetY([-SLACK, SLACK])
-    .onStart(() => scheduleOnRN(onMoving, true))
+    .onStart(() => isSwiping.set(true))
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX, velocityX }, completed) => {
+      isSwiping.set(false);
+      scheduleOnRN(noteSwipe);
       const reach = translationX + velocityX * FLICK_REACH;
       const step = completed && Math.abs(reach) > TURNING_DISTANCE ? -Math.sign(reach) : 0;
-      const settle = withTiming(0, { duration: duration.calm }, (isAtRest) => {
-        if (isAtRest) scheduleOnRN(onMoving, false);
-      });
+      const settle = withTiming(0, { duration: duration.calm });
       if (step === 0) return offset.set(settle);
       scheduleOnRN(onStep, step);
       offset.set(withSequence(withTiming(step * width * 0.6, { duration: 0 }), settle));

@@ -1,4 +1,5 @@
 import type { Page } from '@junk-journal/records';
+import { yearOf } from '@junk-journal/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -11,6 +12,7 @@ import { MarkedThumbnail } from '@/components/journal/MarkedThumbnail';
 import { usePageMarks } from '@/components/journal/use-page-marks';
 import { Text, Touchable } from '@/components/ui';
 import { formatDate } from '@/lib/locale';
+import { useToday } from '@/stores/today';
 import { duration, radius, shadow, space } from '@/theme';
 import { withoutDragging, type CellAction } from './cell-actions';
 import {
@@ -38,16 +40,18 @@ interface GridCellProps {
 const SLIDE = { duration: duration.calm - 40 };
 const ROOM_FOR_NUMBER_AND_DATE = 96;
 
-function captionOf({ date }: Page, index: number, width: number): string {
+function captionOf({ date }: Page, index: number, width: number, today: string): string {
   if (!date) return String(index + 1);
   const day = formatDate(date, 'day-month');
-  return width < ROOM_FOR_NUMBER_AND_DATE ? day : `${index + 1} · ${day}`;
+  if (width < ROOM_FOR_NUMBER_AND_DATE) return day;
+  return yearOf(date) === yearOf(today) ? `${index + 1} · ${day}` : formatDate(date, 'short-date');
 }
 
 export const GridCell = memo(function GridCell(props: GridCellProps) {
   const { page, index, layout, selected, carried, lifted, target, onAction } = props;
   const { pageWidth } = layout;
   const marks = usePageMarks(page, index);
+  const today = useToday();
   const slot = useDerivedValue(() => (lifted ? slotDuringDrag(index, lifted, target.get()) : index));
   const placed = useAnimatedStyle(() => {
     const { x, y } = slotOrigin(layout, slot.get());
@@ -77,7 +81,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
             numberOfLines={1}
             maxFontSizeMultiplier={LARGEST_CAPTION_SCALE}
           >
-            {captionOf(page, index, pageWidth)}
+            {captionOf(page, index, pageWidth, today)}
           </Text>
         </View>
       </Touchable>

@@ -53,7 +53,8 @@ export function useCarry({ journalId, pages, selectedIds, onHeld }: CarrySetting
     setLanding(true);
     settling.current = setTimeout(() => show(undefined), duration.calm);
     if (ending === 'dropped') drop(carried, to);
-    if (ending === 'held') onHeld(carried.pageIds);
+    // In a browser, selecting replaces the cell, which must hear the touch end first or it stays pressed.
+    if (ending === 'held') requestAnimationFrame(() => onHeld(carried.pageIds));
   }
 
   return { carry, landing, onLift, onLetGo };

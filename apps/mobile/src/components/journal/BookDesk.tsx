@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { openPage } from '@/lib/navigation';
 import { useMeasuredSize } from '@/lib/use-measured-size';
+import { hasJustSwiped } from '@/lib/use-swiping';
 import { clearSpotlight } from '@/stores/journal-place';
 import { bookLayoutFor, type BookLayout, type BookProps, type BookView, type OpenBook } from './book-layout';
 import { FlipBook } from './FlipBook';
 import { PageCaptions } from './PageCaptions';
 import { SlidingSpreads } from './SlidingSpreads';
-import { hasJustSwiped, useTurning } from './use-turning';
+import { useTurning } from './use-turning';
 
 interface BookDeskProps extends OpenBook {
   onAdd: () => void;

@@ -4,6 +4,8 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { PageThumbnail } from '@/components/page-view';
 import { Text, Touchable } from '@/components/ui';
+import { formatBriefly } from '@/lib/locale';
+import { useToday } from '@/stores/today';
 import { radius, shadow, space, themedStyles } from '@/theme';
 
 interface SpreadStripProps {
@@ -19,6 +21,7 @@ const STEP = 2 * PAGE_WIDTH + space.lg;
 /** Every spread in a row, with the open one in the middle. */
 export function SpreadStrip({ pages, spread, width, onChoose }: SpreadStripProps) {
   const styles = useStyles();
+  const today = useToday();
   const list = useRef<FlatList<number>>(null);
   const count = Math.ceil(pages.length / 2);
   const spreads = useMemo(() => Array.from({ length: count }, (_, at) => at), [count]);
@@ -51,15 +54,17 @@ export function SpreadStrip({ pages, spread, width, onChoose }: SpreadStripProps
       renderItem={({ item }) => {
         const pair = pages.slice(2 * item, 2 * item + 2);
         const numbers = pair.map((_, at) => 2 * item + at + 1).join('–');
+        const date = pair.find((page) => page.date)?.date;
+        const caption = date ? formatBriefly(date, today) : numbers;
         return (
-          <Touchable aria-label={`Turn to ${numbers}`} style={styles.item} onPress={() => onChoose(item)}>
+          <Touchable aria-label={`Turn to ${caption}`} style={styles.item} onPress={() => onChoose(item)}>
             <View style={[styles.pair, item === spread && styles.open]}>
               {pair.map((page) => (
                 <PageThumbnail key={page.id} holder={page} width={PAGE_WIDTH} style={styles.page} />
               ))}
             </View>
             <Text variant="caption" colour={item === spread ? 'primaryStrong' : 'secondaryText'} tabular>
-              {numbers}
+              {caption}
             </Text>
           </Touchable>
         );

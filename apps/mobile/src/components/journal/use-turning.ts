@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { noteSwipe, useSwiping } from '@/lib/use-swiping';
 import type { Stops } from './book-layout';
 
 const GLIDE = { duration: 300, easing: Easing.out(Easing.cubic) };
@@ -9,23 +10,13 @@ const GLIDE = { duration: 300, easing: Easing.out(Easing.cubic) };
 const FOLLOW_THROUGH = 0.2;
 const SHARE_THAT_TURNS = 0.3;
 const GIVE_AT_THE_ENDS = 0.25;
-const CLICK_AFTER_SWIPE_MS = 50;
-
-let justSwiped = false;
-
-function noteSwipe(): void {
-  justSwiped = true;
-  setTimeout(() => (justSwiped = false), CLICK_AFTER_SWIPE_MS);
-}
-
-/** A browser ends a mouse's swipe with a click on whatever it began on. */
-export const hasJustSwiped = (): boolean => justSwiped;
 
 /** A position that follows a sideways swipe and comes to rest on a stop. A finger goes `travel` for one turn. */
 export function useTurning({ stop, first, last, onTurn }: Stops, travel: number) {
   const position = useSharedValue(stop);
   const restingAt = useSharedValue(stop);
   const grabbedAt = useSharedValue(stop);
+  const isSwiping = useSwiping();
 
   useEffect(() => {
     const distance = Math.abs(stop - restingAt.get());
@@ -38,7 +29,10 @@ export function useTurning({ stop, first, last, onTurn }: Stops, travel: number)
   const swipe = Gesture.Pan()
     .withTestId('turn-pages')
     .activeOffsetX([-8, 8])
-    .onStart(() => grabbedAt.set(position.get()))
+    .onStart(() => {
+      isSwiping.set(true);
+      grabbedAt.set(position.get());
+    })
     .onUpdate(({ translationX }) => {
       const wanted = clamp(grabbedAt.get() - translationX / travel, restingAt.get() - 1, restingAt.get() + 1);
       const within = clamp(wanted, first, last);
@@ -51,6 +45,7 @@ export function useTurning({ stop, first, last, onTurn }: Stops, travel: number)
       if (next !== restingAt.get()) scheduleOnRN(onTurn, next);
       restingAt.set(next);
       position.set(withTiming(next, GLIDE));
+      isSwiping.set(false);
       scheduleOnRN(noteSwipe);
     });
 
