@@ -1,11 +1,12 @@
 import { PAGE_SIZE } from '@junk-journal/records';
 import { history, runOfDays } from './support/days';
-import { savedElements, seedPage, shape } from './support/editor';
+import { picture, savedElements, seedPage, shape } from './support/editor';
 import { button, expect, openTab, test } from './support/fixtures';
 import {
   blankTiles,
   catalogueOf,
   choose,
+  componentEdits,
   heart,
   hold,
   liveOnServer,
@@ -196,3 +197,63 @@ test(
     await expect(tile(browser, absent.name)).toBeVisible();
   },
 );
+
+test(
+  'late tiles look like loading, and Tab goes through tiles in reading order after scrolling',
+  { tag },
+  async ({ account, device }) => {
+    const { pageId } = await seedPage(account);
+    const page = await openAt(device, `/page/${pageId}`);
+    const browser = await openBrowser(page);
+    let letThrough;
+    const gate = new Promise((resolve) => (letThrough = resolve));
+    await page.route('**/api/assets/*/file*', (route) => gate.then(() => route.continue()));
+    await choose(browser, 'Washi tape');
+    await expect(browser.getByTestId('loading').first()).toBeVisible();
+    letThrough();
+    await expect(browser.getByTestId('loading')).toHaveCount(0);
+
+    await choose(browser, 'All');
+    await browser.getByTestId('tile-grid').hover();
+    for (const distance of [1500, -400]) {
+      const before = await tileNames(browser);
+      await page.mouse.wheel(0, distance);
+      await expect.poll(() => tileNames(browser)).not.toEqual(before);
+    }
+    await tiles(browser).nth(10).focus();
+    const places = [];
+    for (let step = 0; step < 30; step++) {
+      places.push(
+        await page.locator(':focus').evaluate((face) => {
+          const cell = face.parentElement.parentElement;
+          return cell.offsetTop * 1000 + cell.offsetLeft;
+        }),
+      );
+      await expect.poll(() => page.locator('div:has(> div > :focus) ~ div').count()).toBeGreaterThan(0);
+      // The heart lies between one tile and the next.
+      await page.keyboard.press('Tab');
+      await page.keyboard.press('Tab');
+    }
+    expect(places).toEqual([...new Set(places)].sort((a, b) => a - b));
+  },
+);
+
+test('a component is locked by a premium sticker in it', { tag }, async ({ account, device }) => {
+  const {
+    premium: [sticker],
+  } = await catalogueOf(account);
+  const contents = [shape(), { ...picture({ assetId: sticker.id }), kind: 'sticker' }];
+  await account.seed(componentEdits(account, { name: 'Gilded corner' }, contents));
+  const { pageId } = await seedPage(account);
+  const page = await openAt(device, `/page/${pageId}`);
+  await openTab(await openBrowser(page), 'Favourites');
+  await tile(page, 'Gilded corner, Premium').tap();
+  await expect(paywall(page)).toBeVisible();
+  expect(await savedElements(account, pageId)).toEqual([]);
+
+  await account.makePremium();
+  await page.goto(`/page/${pageId}`);
+  await openTab(await openBrowser(page), 'Favourites');
+  await tile(page, 'Gilded corner').tap();
+  await expect.poll(() => savedElements(account, pageId)).toHaveLength(2);
+});

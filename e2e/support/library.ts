@@ -144,14 +144,7 @@ export const heart = (scope, name) => scope.getByRole('switch', { name: `Favouri
 export const choose = (scope, name) => scope.getByRole('radio', { name, exact: true }).tap();
 export const sheet = (page, name) => page.getByRole('dialog', { name, exact: true });
 
-/** In the order in which they are seen; a recycling list keeps them in any order. */
-export const tileNames = (scope) =>
-  tiles(scope).evaluateAll((faces) =>
-    faces
-      .map((face) => ({ name: face.ariaLabel, box: face.getBoundingClientRect() }))
-      .sort((a, b) => Math.round(a.box.y - b.box.y) || a.box.x - b.box.x)
-      .map(({ name }) => name),
-  );
+export const tileNames = (scope) => tiles(scope).evaluateAll((faces) => faces.map((face) => face.ariaLabel));
 
 /** How many tiles have no picture yet, or a broken one. */
 export const blankTiles = (scope) =>

@@ -18,6 +18,11 @@ test.each([
   ["baby's breath", 'pressed/pressed-babys-breath'],
   ['washi, gingham', 'tape/gingham-rose'],
   ['doilies daisy', 'lace/daisy-doily'],
+  ['pink flowers', 'pressed/pressed-cherry-blossom'],
+  ['pink tape', 'tape/gingham-rose'],
+  ['xmas wreath', 'pressed/winter-wreath'],
+  ['easter', 'animals/rabbit'],
+  ['polaroid', 'frames/instant'],
   ['letter q', 'letters/cut-out-q'],
 ])('"%s" puts %s among the first results', (query, slug) => {
   expect(slugs(query).slice(0, 10)).toContain(slug);
@@ -30,6 +35,13 @@ test('a word that matches brings no near misses, and every word must match', () 
   expect(names('rose red')).toEqual(['Red rose']);
   expect(names('rose zeppelin')).toEqual([]);
   expect(names(' ')).toEqual(['Rose', 'Rope', 'Red rose']);
+});
+
+test('indexing in steps finds what indexing at once does, wherever a search interrupts it', () => {
+  const stepped = createAssetSearch(BUILT_IN_ASSETS);
+  expect([stepped.indexMore(), stepped.indexMore()]).toEqual([true, true]);
+  expect(stepped('map')).toEqual(search('map'));
+  expect(stepped.indexMore()).toBe(false);
 });
 
 test('a personal item is found by its own name, in any script', () => {

@@ -5,8 +5,11 @@ import { categoryLabel } from './categories';
 
 export type Searchable = Pick<Asset, 'name' | 'tags'> & { category?: string };
 
+type WordQuery = SearchOptions & { queries: string[] };
+
 const MAX_QUERY_WORDS = 12;
 const MAX_WORD_LENGTH = 40;
+const ITEMS_PER_STEP = 50;
 const IRREGULAR_PLURALS = new Map([
   ['leaves', 'leaf'],
   ['mice', 'mouse'],
@@ -37,53 +40,62 @@ const withNeighboursSwapped = (word: string): string[] =>
     (_, at) => word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2),
   );
 
-/**
- * Indexes the items, at the first search, and gives a search that forgives case, accents, plurals and a
- * typo. Every word must match, the best match comes first, and an empty query gives all items in order.
- */
-export function createAssetSearch<Item extends Searchable>(
-  items: readonly Item[],
-): (query: string) => Item[] {
-  let index: MiniSearch | undefined;
+export interface AssetSearch<Item> {
+  (query: string): Item[];
+  /** Indexes a few more items, and says whether any are left. A search indexes all that remain. */
+  indexMore(): boolean;
+}
 
-  const buildIndex = () => {
-    const built = new MiniSearch({
-      fields: ['name', 'tags', 'category'],
-      tokenize: wordsOf,
-      processTerm: formsOf,
-      searchOptions: { boost: { name: 3, category: 1.5 }, processTerm: (term) => term },
-    });
-    built.addAll(
-      items.map(({ name, tags, category = '' }, id) => ({
-        id,
+const asTyped = (word: string): WordQuery => ({
+  combineWith: 'OR',
+  queries: formsOf(word),
+  prefix: (form) => form === word,
+});
+
+/**
+ * A search that forgives case, accents, plurals and a typo. Every word must match, the best match comes first,
+ * and an empty query gives all items in order.
+ */
+export function createAssetSearch<Item extends Searchable>(items: readonly Item[]): AssetSearch<Item> {
+  const index = new MiniSearch({
+    fields: ['name', 'tags', 'category'],
+    tokenize: wordsOf,
+    processTerm: formsOf,
+    searchOptions: { boost: { name: 3, category: 1.5 }, processTerm: (term) => term },
+  });
+
+  function indexMore(): boolean {
+    const from = index.documentCount;
+    index.addAll(
+      items.slice(from, from + ITEMS_PER_STEP).map(({ name, tags, category = '' }, at) => ({
+        id: from + at,
         name,
         tags: tags.join(' '),
         category: categoryLabel(category),
       })),
     );
-    return built;
-  };
+    return index.documentCount < items.length;
+  }
 
-  return (query) => {
+  // Near misses count only for a word that matches nothing, or "rose" would find every nose and rope.
+  function forgiving(word: string): WordQuery {
+    if (word.length < 3 || index.search(asTyped(word)).length > 0) return asTyped(word);
+    const swapped: WordQuery = { combineWith: 'OR', queries: withNeighboursSwapped(word).flatMap(formsOf) };
+    if (index.search(swapped).length > 0) return swapped;
+    return { ...asTyped(word), fuzzy: word.length > 7 ? 2 : 1 };
+  }
+
+  function search(query: string): Item[] {
     if (query.trim() === '') return [...items];
-    const built = (index ??= buildIndex());
+    while (indexMore());
+    const words = wordsOf(query).slice(0, MAX_QUERY_WORDS);
+    const matching = (wordQuery: typeof asTyped) =>
+      index.search({ combineWith: 'AND', queries: words.map(wordQuery) });
+    const exact = matching(asTyped);
+    return (exact.length > 0 ? exact : matching(forgiving)).flatMap(({ id }) => items[Number(id)] ?? []);
+  }
 
-    // Near misses count only for a word that matches nothing, or "rose" would find every nose and rope.
-    const wordQuery = (word: string): SearchOptions & { queries: string[] } => {
-      const asTyped = {
-        combineWith: 'OR' as const,
-        queries: formsOf(word),
-        prefix: (form: string) => form === word,
-      };
-      if (word.length < 3 || built.search(asTyped).length > 0) return asTyped;
-      const swapped = { combineWith: 'OR' as const, queries: withNeighboursSwapped(word).flatMap(formsOf) };
-      if (built.search(swapped).length > 0) return swapped;
-      return { ...asTyped, fuzzy: word.length > 7 ? 2 : 1 };
-    };
-
-    const queries = wordsOf(query).slice(0, MAX_QUERY_WORDS).map(wordQuery);
-    return built.search({ combineWith: 'AND', queries }).flatMap(({ id }) => items[Number(id)] ?? []);
-  };
+  return Object.assign(search, { indexMore });
 }
 
 /** The same search, over templates' titles and categories. */

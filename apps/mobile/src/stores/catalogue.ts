@@ -1,5 +1,5 @@
 import { fetchCatalogue } from '@junk-journal/backend-client';
-import { createAssetSearch, STARTER_ASSETS } from '@junk-journal/catalogue';
+import { createAssetSearch, STARTER_ASSETS, type AssetSearch } from '@junk-journal/catalogue';
 import type { Asset } from '@junk-journal/records';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useNetworkState } from 'expo-network';
@@ -11,7 +11,7 @@ import { backend } from './session';
 export interface Catalogue {
   byId: ReadonlyMap<string, Asset>;
   /** An empty query gives every asset, in browsing order. */
-  search(query: string): Asset[];
+  search: AssetSearch<Asset>;
 }
 
 const indexed = (items: readonly Asset[]): Catalogue => ({

@@ -11,7 +11,7 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { assets } from '../db/schema';
 import { drawAhead } from '../jobs/draw-ahead';
 import { writeWhole } from '../lib/files';
-import { assetFile, drawingDone } from '../services/asset-pictures';
+import { assetFile, drawingDone, ensureAssetFile } from '../services/asset-pictures';
 import { seedAssets } from '../services/assets';
 import { startTestServer, type TestServer } from '../testing/test-server';
 
@@ -87,6 +87,21 @@ test('draws a picture once however many ask, and again after a failure', async (
       hasAlpha: true,
     });
   }
+});
+
+test('draws no tile that everybody has stopped waiting for, until it is asked for again', async () => {
+  const { dataDir } = server.app.settings;
+  const [first, second, left, shared] = BUILT_IN_ASSETS.slice(10, 14).map(({ id }) => id);
+  const gone = new AbortController();
+  const isWaiting = () => !gone.signal.aborted;
+  const asked = [
+    ...[first, second, left, shared].map((id) => ensureAssetFile(dataDir, id, 'thumb', isWaiting)),
+    ensureAssetFile(dataDir, shared, 'thumb'),
+  ];
+  gone.abort();
+  await Promise.all(asked);
+  expect([left, shared].map((id) => existsSync(assetFile(dataDir, id, 'thumb')))).toEqual([false, true]);
+  expect((await picture(left, 'thumb')).statusCode).toBe(200);
 });
 
 test('makes the thumbnail of an added picture, and finds none for an unknown id', async () => {

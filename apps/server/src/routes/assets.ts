@@ -63,7 +63,13 @@ export const assetResource: FastifyPluginAsyncZod = async (api) => {
       },
     },
     async ({ params, query }, reply) => {
-      const picture = await readAssetPicture(api.settings.dataDir, params.id.toLowerCase(), query.size);
+      const isWaiting = () => !reply.raw.destroyed;
+      const picture = await readAssetPicture(
+        api.settings.dataDir,
+        params.id.toLowerCase(),
+        query.size,
+        isWaiting,
+      );
       if (!picture) throw notFound('asset');
       return reply
         .type('image/webp')

@@ -1,6 +1,7 @@
 import type { Asset } from '@junk-journal/records';
 import { assetIdOf } from '@junk-journal/rules';
 import { CATEGORIES } from '../categories';
+import { impliedTags } from './implied-tags';
 import type { Piece } from './piece';
 import { FAMILIES } from './pieces';
 import { STARTER_SLUGS } from './starter-slugs';
@@ -21,7 +22,7 @@ function assetOf(
     type,
     name,
     category,
-    tags,
+    tags: [...new Set([...tags, ...impliedTags(name)])],
     fileKey: slug,
     width: size[0] + margins,
     height: size[1] + margins,

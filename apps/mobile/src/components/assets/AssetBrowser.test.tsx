@@ -4,7 +4,7 @@ import { STARTER_ASSETS } from '@junk-journal/catalogue';
 import { liveRecords } from '@junk-journal/device-store';
 import { inspect, Skia, startSkia } from '@shopify/react-native-skia';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { pickPhotos } from '@/components/photos/pick-photos';
 import { OverlayHost } from '@/components/ui/OverlayHost';
@@ -18,15 +18,6 @@ import { ensureDayPage } from '@/stores/today';
 import { AssetBrowser } from './AssetBrowser';
 
 jest.mock('@shopify/react-native-skia', () => require('@/testing/phone-skia'));
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (width, height) => () => ({ x: 0, y: 0, width, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(390, 500),
-    measureFirstChildLayout: box(366, 0),
-    measureItemLayout: box(122, 122),
-  };
-});
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-asset', () => ({ Asset: { fromModule: () => ({ uri: 'bundled' }) } }));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
@@ -137,4 +128,22 @@ test('lifts a photographed thing off its background and puts it on the page, off
 
   const cutOut = inspect(await deviceStore().pictures.read(pageElements()[0].payload.imageKey));
   expect([cutOut.size, cutOut.at(50, 50), cutOut.at(2, 2)[3]]).toEqual([[100, 100], [255, 0, 0, 255], 0]);
+});
+
+test('shows how far adding pictures has got, and the buttons again afterwards', async () => {
+  backend.request.mockRejectedValue(new BackendFailure('offline', 'Offline'));
+  let report, finish;
+  pickPhotos.mockImplementation(({ onProgress }) => {
+    report = onProgress;
+    return new Promise((resolve) => (finish = resolve));
+  });
+  await openBrowser('favourites');
+  await press('button', 'Add pictures');
+  for (const done of [0, 2]) {
+    await act(() => report(done, 3));
+    expect(screen.getByText(`Adding picture ${done + 1} of 3`)).toBeOnTheScreen();
+  }
+  await act(() => finish([]));
+  expect(screen.queryByText(/^Adding picture/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Add pictures' })).toBeOnTheScreen();
 });

@@ -6,7 +6,6 @@ import { useAssetBrowser, useRecentAssetIds } from '@/stores/asset-browser';
 import { useCatalogue } from '@/stores/catalogue';
 import type { Destination } from './destinations';
 import { insertableAsset, type Insertable } from './insertable';
-import { NoMatches } from './NoMatches';
 import { OfflineNote } from './OfflineNote';
 import { PreviewSheet } from './PreviewSheet';
 import { SearchRow } from './SearchRow';
@@ -15,6 +14,7 @@ import { TileGrid } from './TileGrid';
 import { usePicking } from './use-picking';
 import { usePlace } from './use-place';
 import { useShowable } from './use-showable';
+import { useWarmSearch } from './use-warm-search';
 
 interface CatalogueTabProps {
   tab: 'stickers' | 'images';
@@ -28,6 +28,7 @@ export function CatalogueTab({ tab, destination }: CatalogueTabProps) {
   const { canShow, onBroken } = useShowable(isServed);
   const { lockOf, pick, fillPage } = usePicking(catalogue, destination);
   const place = usePlace(tab);
+  useWarmSearch(catalogue.search);
   const recentIds = useRecentAssetIds();
   const fillsPage = useAssetBrowser((state) => state.imagesFillPage) && tab === 'images';
   const [previewed, setPreviewed] = useState<Insertable>();
@@ -92,14 +93,7 @@ export function CatalogueTab({ tab, destination }: CatalogueTabProps) {
       </SearchRow>
       <Chips label="Categories" options={groups} {...place.chips} />
       {!isServed && <OfflineNote />}
-      {isRead && (
-        <TileGrid
-          items={items}
-          renderTile={renderTile}
-          empty={<NoMatches onShowAll={place.showAll} />}
-          {...place.grid}
-        />
-      )}
+      {isRead && <TileGrid items={items} renderTile={renderTile} empty={place.noMatches} {...place.grid} />}
       {previewed && (
         <PreviewSheet
           item={previewed}

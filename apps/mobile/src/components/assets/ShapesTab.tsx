@@ -5,7 +5,6 @@ import { useAssetBrowser } from '@/stores/asset-browser';
 import { STARTER_CATALOGUE } from '@/stores/catalogue';
 import type { Destination } from './destinations';
 import type { Insertable } from './insertable';
-import { NoMatches } from './NoMatches';
 import { PreviewSheet } from './PreviewSheet';
 import { SearchRow } from './SearchRow';
 import { SHAPE_COLOURS, SHAPE_GROUPS, shapePresets } from './shape-presets';
@@ -44,12 +43,7 @@ export function ShapesTab({ destination }: ShapesTabProps) {
       <SearchRow label="Search shapes" {...place.searchField} />
       <Chips<string | null> label="Categories" options={GROUPS} {...place.chips} />
       <ShapeColours value={colour} onChange={({ name }) => useAssetBrowser.setState({ shapeColour: name })} />
-      <TileGrid
-        items={items}
-        renderTile={renderTile}
-        empty={<NoMatches onShowAll={place.showAll} />}
-        {...place.grid}
-      />
+      <TileGrid items={items} renderTile={renderTile} empty={place.noMatches} {...place.grid} />
       {previewed && (
         <PreviewSheet item={previewed} destination={destination} onClose={() => setPreviewed(undefined)} />
       )}

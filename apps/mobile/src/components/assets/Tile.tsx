@@ -89,7 +89,6 @@ export const Tile = memo(PlainTile) as typeof PlainTile;
 const styles = StyleSheet.create({
   tile: {
     borderRadius: radius.card,
-    overflow: 'hidden',
     backgroundColor: onPaper.border,
     userSelect: 'none',
   },

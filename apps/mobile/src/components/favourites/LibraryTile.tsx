@@ -1,8 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Tile, type TileProps } from '@/components/assets/Tile';
 import { Text } from '@/components/ui';
 import type { LibraryItem } from '@/stores/library';
-import { space } from '@/theme';
+import { space, typeScale } from '@/theme';
+
+export const useCaptionHeight = (): number =>
+  space.xs + Math.ceil(typeScale.caption.lineHeight * useWindowDimensions().fontScale);
 
 export function LibraryTile(props: TileProps<LibraryItem>) {
   return (

@@ -2,11 +2,11 @@ import { createAssetSearch } from '@junk-journal/catalogue';
 import { sortLibrary } from '@junk-journal/rules';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import type { Destination } from '@/components/assets/destinations';
-import { NoMatches } from '@/components/assets/NoMatches';
 import { SearchRow } from '@/components/assets/SearchRow';
 import { TileGrid } from '@/components/assets/TileGrid';
 import { usePicking } from '@/components/assets/use-picking';
 import { usePlace } from '@/components/assets/use-place';
+import { useWarmSearch } from '@/components/assets/use-warm-search';
 import { AddPicturesBar } from '@/components/scraps/AddPicturesBar';
 import { ScrapStudio } from '@/components/scraps/ScrapStudio';
 import { EmptyState, IconButton } from '@/components/ui';
@@ -15,7 +15,7 @@ import { useFolders } from '@/stores/folders';
 import { useLibraryItems, useLibraryOrder, type LibraryItem } from '@/stores/library';
 import { useToday } from '@/stores/today';
 import { ItemSheet } from './ItemSheet';
-import { LibraryTile } from './LibraryTile';
+import { LibraryTile, useCaptionHeight } from './LibraryTile';
 import { SelectionBar } from './SelectionBar';
 import { ShelfChips } from './ShelfChips';
 import { shelvesOf } from './shelves';
@@ -45,10 +45,16 @@ export function LibraryView({ destination, inEditor, renderHeader }: LibraryView
   const shelves = useMemo(() => shelvesOf(folders), [folders]);
   const shelf = shelves.find(({ value }) => value === group) ?? shelves[0];
   const search = useMemo(() => createAssetSearch(all), [all]);
-  const items = useMemo(
-    () => sortLibrary(search(query).filter(shelf.holds), order, inEditor ? today : undefined),
-    [search, query, shelf, order, inEditor, today],
+  useWarmSearch(search);
+  const sorted = useMemo(
+    () => sortLibrary(all, order, inEditor ? today : undefined),
+    [all, order, inEditor, today],
   );
+  const items = useMemo(() => {
+    const found = new Set(search(query));
+    return sorted.filter((item) => found.has(item) && shelf.holds(item));
+  }, [search, query, shelf, sorted]);
+  const captionHeight = useCaptionHeight();
   const { selectedIds, toggle, ...selection } = useSelection();
   const opened = all.find(({ id }) => id === openedId);
   const cut = all.find(({ id }) => id === cutId);
@@ -104,8 +110,9 @@ export function LibraryView({ destination, inEditor, renderHeader }: LibraryView
         listing={`${order} ${place.grid.listing}`}
         items={items}
         renderTile={renderTile}
-        header={<>{shelf.value === null && renderHeader?.(query)}</>}
-        empty={query.trim() ? <NoMatches onShowAll={place.showAll} /> : <EmptyState {...shelf.empty} />}
+        captionHeight={captionHeight}
+        header={shelf.value === null && renderHeader?.(query)}
+        empty={query.trim() ? place.noMatches : <EmptyState {...shelf.empty} />}
       />
       {opened && (
         <ItemSheet

@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Background } from '@junk-journal/records';
-import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { QuickImage } from '@/lib/quick-image';
 import { Paper } from './Paper';
 
 export interface PreviewLayout {
@@ -28,14 +28,13 @@ export function PreviewFrame({ background, isBlank, uri, subject, width, style, 
     >
       {isBlank && background && <Paper background={background} width={width} />}
       {!isBlank && uri && (
-        <Image
-          source={{ uri }}
-          recyclingKey={subject}
-          contentFit={background ? 'fill' : 'contain'}
-          cachePolicy="none"
-          loading="eager"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
+        <QuickImage
+          key={subject}
+          isLocal
+          uri={uri}
+          fit={background ? 'fill' : 'contain'}
+          width="100%"
+          height="100%"
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -22,7 +22,7 @@ export interface ChoiceProps<Value> {
 const LEAD_IN = 160;
 
 /** One of many, in a row that scrolls. It brings its own side margins. */
-export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+function PlainChips<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   // A chip that starts out chosen may lie past the edge.
@@ -63,6 +63,8 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
     </ScrollView>
   );
 }
+
+export const Chips = memo(PlainChips) as typeof PlainChips;
 
 const useStyles = themedStyles((palette) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
