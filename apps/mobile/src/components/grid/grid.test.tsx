@@ -28,6 +28,7 @@ jest.mock('@/lib/haptics', () => ({ haptics: { tick: jest.fn(), lift: jest.fn() 
 jest.mock('@/lib/locale', () => ({ formatDate: (date) => date }));
 jest.mock('@/stores/session', () => ({ isPremium: () => true }));
 jest.mock('@/stores/sync', () => ({ useIsOnlyOnDevice: () => false }));
+jest.mock('@/stores/today', () => ({ useToday: () => '2027-01-06' }));
 
 const VIEWPORT = { width: 390, height: 660 };
 const LAYOUT = gridLayoutFor(VIEWPORT, { size: 'medium', paired: false }, 2);
