@@ -55,6 +55,11 @@ export function turnHandleSide(shown: Frame, canvas: Size): number {
   return x < margin || y < margin || x > canvas.width - margin || y > canvas.height - margin ? 1 : -1;
 }
 
+export function handlePoint(shown: Frame, { kind, side }: Handle): Point {
+  const out = shown.height / 2 + (kind === 'turn' ? TURN_HANDLE_GAP : 0);
+  return fromFrame(shown, { x: (side.x * shown.width) / 2, y: side.y * out });
+}
+
 export function handleAt(shown: Frame, stretch: Stretch, canvas: Size, point: Point): Handle | undefined {
   const handles: Handle[] = [
     { kind: 'turn', side: { x: 0, y: turnHandleSide(shown, canvas) } },
@@ -62,10 +67,7 @@ export function handleAt(shown: Frame, stretch: Stretch, canvas: Size, point: Po
     ...(stretch === 'none' ? [] : WIDTH_HANDLES),
     ...(stretch === 'both' ? HEIGHT_HANDLES : []),
   ];
-  const gaps = handles.map(({ kind, side }) => {
-    const out = shown.height / 2 + (kind === 'turn' ? TURN_HANDLE_GAP : 0);
-    return distance(point, fromFrame(shown, { x: (side.x * shown.width) / 2, y: side.y * out }));
-  });
+  const gaps = handles.map((handle) => distance(point, handlePoint(shown, handle)));
   const nearest = Math.min(...gaps);
   const reach = HANDLE_REACH[frameContains(shown, point) ? 'inside' : 'outside'];
   return nearest <= reach ? handles[gaps.indexOf(nearest)] : undefined;

@@ -15,7 +15,7 @@ import {
   type Turn,
 } from './gesture';
 import { followPose, poseOf, type ElementGrip, type Pose } from './grip';
-import { handleAt, shownFrame, stretched, stretchOf } from './handles';
+import { handleAt, handlePoint, shownFrame, stretched, stretchOf } from './handles';
 import { paperSteps } from './snapping';
 import { isZoomed, toPage } from './view';
 
@@ -23,6 +23,8 @@ type Phase<Name> = Extract<Gesture, { phase: Name }>;
 
 /** A press becomes a drag after this many points. The drag then counts from the press, so nothing is swallowed. */
 const SLOP = { finger: 6, palm: 6, pen: 4, mouse: 3 };
+/** A handle is only ever pulled, and a slight turn of a small element is a very short pull. */
+const HANDLE_SLOP = 2;
 
 const movable = ({ elements, selectedIds }: Stage) =>
   elements.filter(({ id, locked }) => !locked && selectedIds.includes(id));
@@ -39,6 +41,12 @@ function pressing(from: Contact, stage: Stage): Gesture {
   const free = elements.filter(({ locked }) => !locked);
   const found = elementAt(free, toPage(view, from), FINGER_REACH / view.scale, solidity);
   return { phase: 'pressing', from, held: found ? [found] : [] };
+}
+
+/** Whether a press is on a handle as it is drawn. Further out in the handle's reach, a tap is meant for the page. */
+function isOnKnob({ from, held, handle }: Phase<'pressing'>, { view }: Stage): boolean {
+  if (!handle) return false;
+  return distance(from, handlePoint(shownFrame(frameAround(held), view), handle)) <= FINGER_REACH;
 }
 
 function carrying(contacts: readonly Contact[], pose: Pose, { view }: Stage): Gesture {
@@ -87,11 +95,13 @@ export const selectTool: Tool = (gesture, contacts, stage) => {
     case 'idle':
       if (!finger) return { gesture };
       return { gesture: contacts.length > 1 ? pinching(contacts, stage) : pressing(finger, stage) };
-    case 'pressing':
-      if (!finger) return ending(contacts, { kind: 'tap', point: onPage(gesture.from) });
+    case 'pressing': {
+      const isPull = isOnKnob(gesture, stage);
+      if (!finger) return ending(contacts, isPull ? undefined : { kind: 'tap', point: onPage(gesture.from) });
       if (contacts.length > 1) return { gesture: pinching(contacts, stage) };
-      if (distance(gesture.from, finger) < SLOP[finger.kind]) return { gesture };
+      if (distance(gesture.from, finger) < (isPull ? HANDLE_SLOP : SLOP[finger.kind])) return { gesture };
       return selectTool(dragging(gesture, stage), contacts, stage);
+    }
     case 'holding':
       return holdTurn(gesture, contacts, stage);
     case 'stretching': {

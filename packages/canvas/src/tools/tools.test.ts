@@ -1,15 +1,17 @@
 import { DEFAULT_PAPER } from '@junk-journal/rules';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { distance } from '../editing';
+import { distance, frameAround } from '../editing';
 import { localToPage, pageToLocal } from '../geometry';
 import { anyBlock, between, block, SEEDED } from '../testing/arbitraries';
 import {
   contactsAfter,
+  handlePoint,
   IDLE,
   MAX_ZOOM,
   restingView,
   selectTool,
+  shownFrame,
   stretched,
   toPage,
   toScreen,
@@ -118,6 +120,20 @@ describe('the select tool', () => {
     const { outcomes } = play(selectTool, stageOf([element]), frames);
     const placement = { x: expect.closeTo(300), y: expect.closeTo(300), scale: expect.closeTo(2) };
     expect(outcomes).toMatchObject([{ kind: 'place', pose: { members: [{ placement }] } }]);
+  });
+
+  it('never takes a touch of a handle for a tap on what lies under it, and follows its slightest pull', () => {
+    const element = block();
+    const stage = stageOf([element], { selectedIds: [element.id] });
+    const knob = handlePoint(shownFrame(frameAround([element]), view), {
+      kind: 'turn',
+      side: { x: 0, y: -1 },
+    });
+    const beside = (gap) => [{ ...finger(0, 0, 0), x: knob.x + gap, y: knob.y }];
+    const outcomesOf = (...gaps) => play(selectTool, stage, [...gaps.map(beside), []]).outcomes;
+    expect(outcomesOf(0, 1)).toEqual([]);
+    expect(outcomesOf(0, 5.5)).toMatchObject([{ kind: 'place' }]);
+    expect(outcomesOf(20, 21)).toMatchObject([{ kind: 'tap' }]);
   });
 
   it('takes a tremor for a tap, and two fingers beside the selection for a zoom', () => {
