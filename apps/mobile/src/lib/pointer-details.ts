@@ -13,12 +13,14 @@ export interface PointerDetails extends Pick<Contact, 'kind' | 'pressure'> {
 export interface PointerReader {
   /** To run beside the gesture that takes the touches. */
   gestures: GestureType[];
+  /** Whether a contact that joins another is given the first one's kind, whatever it is. */
+  namesFirstContactOnly: boolean;
   watch(view: RefObject<View | null>): () => void;
   /** A worklet, for the touch event in hand. */
   read(type: PointerType): PointerDetails;
 }
 
-/** Only a pan reports a stylus's pressure. The system itself drops or cancels a palm's touches. */
+/** Only a pan reports a stylus's pressure. A palm that the system does not drop comes as a finger. */
 export function createPointerReader(): PointerReader {
   const pressure = makeMutable(0.5);
   const note = ({ stylusData }: { stylusData?: { pressure: number } }) => {
@@ -27,6 +29,7 @@ export function createPointerReader(): PointerReader {
   };
   return {
     gestures: [Gesture.Pan().withTestId('stylus-pressure').minDistance(0).onBegin(note).onUpdate(note)],
+    namesFirstContactOnly: true,
     watch: () => () => undefined,
     read(type) {
       'worklet';

@@ -25,6 +25,7 @@ export function createPointerReader(): PointerReader {
   };
   return {
     gestures: [],
+    namesFirstContactOnly: false,
     watch(view) {
       const node = view.current as unknown as HTMLElement;
       const removed = new AbortController();

@@ -10,10 +10,12 @@ import {
   selectTool,
   traceTool,
   withEdits,
+  withPenGuessed,
   type BoxedElement,
   type Contact,
   type Gesture,
   type InkStyle,
+  type Landing,
   type Outcome,
   type Painter,
   type Stage,
@@ -58,6 +60,7 @@ export class CanvasDriver {
   private gesture: Gesture = IDLE;
   private session: Session | undefined;
   private lastInkId: string | undefined;
+  private landing: Landing | undefined;
   private lastPenAt = -Infinity;
   private lastTickAt = -Infinity;
 
@@ -99,7 +102,7 @@ export class CanvasDriver {
     // A lift can come at a place of its own.
     if (report.phase === 'up') this.take({ ...report, phase: 'move' });
     const before = this.contacts;
-    this.contacts = contactsAfter(before, report);
+    this.contacts = contactsAfter(before, this.named(report));
     if (this.contacts[0]?.kind === 'pen') this.lastPenAt = performance.now();
     // What a contact had begun is void once it proves to be a palm, or the system takes it away.
     const isVoid =
@@ -127,6 +130,13 @@ export class CanvasDriver {
   letGo(): void {
     if (this.gesture.phase === 'pressing') this.take({ phase: 'cancel', changed: [] });
     else this.take({ phase: 'up', changed: this.contacts });
+  }
+
+  private named(report: TouchReport): TouchReport {
+    const [[first], atMs] = [report.changed, performance.now()];
+    if (first && report.phase === 'down' && !report.kindIsGuessed) this.landing = { ...first, atMs };
+    const writesWithPen = this.lastPenAt > -Infinity && useEditor.getState().tool !== 'select';
+    return writesWithPen ? withPenGuessed(report, this.contacts, this.landing, atMs) : report;
   }
 
   private begin(extendsSelection: boolean): Session {

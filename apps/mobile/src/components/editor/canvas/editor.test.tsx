@@ -82,10 +82,15 @@ const square = {
 const hosts = (type) => screen.container.queryAll((node) => node.type === type);
 const eventually = (check) => waitFor(check, PATIENTLY);
 
-function touch(handler, x, y, pointerType = PointerType.TOUCH) {
-  const touches = [{ id: 0, ...toScreen(restingView(SIZE), { x, y }) }];
-  const numberOfTouches = handler === 'onTouchesUp' ? 0 : 1;
-  const event = { allTouches: touches, changedTouches: touches, numberOfTouches, pointerType };
+function touch(handler, x, y, pointerType = PointerType.TOUCH, resting = []) {
+  const touches = [{ id: resting.length, ...toScreen(restingView(SIZE), { x, y }) }];
+  const numberOfTouches = resting.length + (handler === 'onTouchesUp' ? 0 : 1);
+  const event = {
+    allTouches: [...resting, ...touches],
+    changedTouches: touches,
+    numberOfTouches,
+    pointerType,
+  };
   return act(async () =>
     getByGestureTestId('canvas-touches').handlers[handler](event, { activate() {}, end() {} }),
   );
@@ -194,6 +199,35 @@ it("draws with a stylus's pressure, and erases", async () => {
   await touch('onTouchesDown', 500, 800, PointerType.STYLUS);
   await touch('onTouchesUp', 500, 1000, PointerType.STYLUS);
   expect(pageElements()[1].payload.breaks).toEqual([2]);
+});
+
+it('inks with a stylus that lands after a resting hand, though the phone calls it a finger', async () => {
+  const clock = jest.spyOn(performance, 'now');
+  const hand = [{ id: 0, ...toScreen(restingView(SIZE), { x: 900, y: 1200 }) }];
+  async function lineBesideHand(y, afterMs) {
+    clock.mockReturnValue(performance.now() + afterMs);
+    await touch('onTouchesDown', 100, y, PointerType.TOUCH, hand);
+    await touch('onTouchesUp', 500, y, PointerType.TOUCH, hand);
+  }
+  const lineCount = () => (pageElements()[1].payload.breaks?.length ?? 0) + 1;
+  await act(async () => (setTool('draw'), setBrush({ brush: 'pen', size: 6 })));
+  await touch('onTouchesDown', 100, 700, PointerType.STYLUS);
+  await touch('onTouchesUp', 500, 700, PointerType.STYLUS);
+
+  clock.mockReturnValue(performance.now());
+  await touch('onTouchesDown', 900, 1200);
+  await lineBesideHand(800, 500);
+  await lineBesideHand(900, 100);
+  await touch('onTouchesUp', 900, 1200);
+  expect(lineCount()).toBe(3);
+
+  // Two that land together are a pinch.
+  await touch('onTouchesDown', 900, 1200);
+  await lineBesideHand(1000, 50);
+  await touch('onTouchesUp', 900, 1200);
+  expect(lineCount()).toBe(3);
+  expect(pageElements()).toHaveLength(2);
+  clock.mockRestore();
 });
 
 it('keeps the words being typed, at their measured size, when the editor is left', async () => {

@@ -27,7 +27,7 @@ export function useCanvasGesture(driver: CanvasDriver, live: Live, view: RefObje
   useAnimatedReaction(() => grip.get(), follow, [grip, follow]);
 
   return useMemo(() => {
-    const { read } = pointers;
+    const { read, namesFirstContactOnly } = pointers;
     const take = (report: TouchReport, extendsSelection: boolean) => driver.take(report, extendsSelection);
     const pass = (phase: TouchReport['phase'], event: GestureTouchEvent) => {
       'worklet';
@@ -36,7 +36,8 @@ export function useCanvasGesture(driver: CanvasDriver, live: Live, view: RefObje
       else live.grip.set(null);
       const { kind, pressure, extendsSelection } = read(event.pointerType);
       const changed = fingersOf(event.changedTouches).map((finger) => ({ ...finger, kind, pressure }));
-      scheduleOnRN(take, { phase, changed }, extendsSelection);
+      const kindIsGuessed = namesFirstContactOnly && event.numberOfTouches > changed.length;
+      scheduleOnRN(take, { phase, changed, kindIsGuessed }, extendsSelection);
     };
     const touches = Gesture.Manual()
       .withTestId('canvas-touches')
