@@ -10,6 +10,7 @@ import {
   openWith,
   pagePixels,
   picture,
+  PLAIN_PAPER,
   seedPage,
   shape,
   softDifference,
@@ -287,4 +288,12 @@ test('a page that is missing, or in the bin, says so kindly', { tag }, async ({ 
   await pull(page);
   await editorReady(page);
   await expectColour(page, 540, 720, '#dd3333');
+});
+
+test('a new text can be read on dark paper', { tag }, async ({ account, device }) => {
+  const background = { ...PLAIN_PAPER, colour: '#1d2233' };
+  const { page, saved } = await openWith({ account, device }, [], { background });
+  await button(page, 'Text').tap();
+  await entry(page).fill('Night walk');
+  await saved().toMatchObject([{ payload: { text: 'Night walk', colour: '#fdfaf3' } }]);
 });

@@ -1,4 +1,4 @@
-import { frameAround, motionAbout, movedElements, type Point } from '@junk-journal/canvas';
+import { boxCentre, frameAround, motionAbout, movedElements, type Point } from '@junk-journal/canvas';
 import type { ElementContent, PageElement } from '@junk-journal/records';
 import {
   adding,
@@ -113,7 +113,7 @@ export function insertCopies(sources: readonly PageElement[], shift: Point): boo
 
 /** Adds copies in their layout, around the middle of the view. */
 export function insertElements(elements: readonly PageElement[]): boolean {
-  const { viewCentre } = useEditor.getState();
+  const viewCentre = boxCentre(useEditor.getState().inView);
   const frame = frameAround(elements);
   return insertCopies(elements, { x: viewCentre.x - frame.x, y: viewCentre.y - frame.y });
 }

@@ -1,4 +1,4 @@
-import { boxCentre, PAGE_BOX, withEdits, type InkStyle, type Point } from '@junk-journal/canvas';
+import { PAGE_BOX, withEdits, type InkStyle, type Box } from '@junk-journal/canvas';
 import type { Background, ElementOf, Page, PageElement } from '@junk-journal/records';
 import type { Edit } from '@junk-journal/rules';
 import { useMemo } from 'react';
@@ -26,8 +26,8 @@ export interface EditorState {
   canUndo: boolean;
   canRedo: boolean;
   canPaste: boolean;
-  /** The page point in the middle of the view, where new things land. */
-  viewCentre: Point;
+  /** The part of the page that shows. New things land in its middle. */
+  inView: Box;
 }
 
 export const UNTOUCHED = {
@@ -35,7 +35,7 @@ export const UNTOUCHED = {
   selectingSeveral: false,
   previewed: null,
   tool: 'select',
-  viewCentre: boxCentre(PAGE_BOX),
+  inView: PAGE_BOX,
 } satisfies Partial<EditorState>;
 
 export const DEFAULT_BRUSH: BrushSettings = { brush: 'pen', colour: '#2f2a26', size: 6, opacity: 1 };

@@ -1,7 +1,16 @@
 import { freeSpotForText, resizedText } from '@junk-journal/canvas';
 import type { ElementOf, PageElement, TextPayload } from '@junk-journal/records';
-import { adding, changing, freshElement, removing, zAbove, type Edit } from '@junk-journal/rules';
+import {
+  adding,
+  changing,
+  DEFAULT_PAPER,
+  freshElement,
+  removing,
+  zAbove,
+  type Edit,
+} from '@junk-journal/rules';
 import { dequal } from 'dequal/lite';
+import { legibleOn } from '@/components/pickers/legible';
 import { reportError } from '@/lib/crash-reports';
 import { newId } from '@/lib/ids';
 import { measureText } from '@/lib/painter';
@@ -120,11 +129,13 @@ function beginTyping(draft: TextElement, original: TextElement | null): void {
 /** Opens a new text for typing, in the style of the last one. It is saved once it has words. */
 export function startText(payload: Partial<TextPayload> = {}): void {
   finishText();
-  const { pageId, viewCentre } = useEditor.getState();
+  const { pageId, inView } = useEditor.getState();
   if (!pageId || !hasRoomFor(1)) return;
   const style = { ...FIRST_STYLE, ...readNote<TextStyle>(STYLE_NOTE), ...payload };
+  const paper = deviceStore().snapshot.tables.page.get(pageId)?.background ?? DEFAULT_PAPER;
+  style.colour = payload.colour ?? legibleOn(style.backing ?? paper.colour, style.colour);
   const blank = { text: '', hugsText: true, width: style.size, height: style.size * 1.3, ...style };
-  const spot = freeSpotForText(pageElements(), viewCentre, blank.height);
+  const spot = freeSpotForText(pageElements(), inView, blank.height);
   const draft = freshElement(
     { kind: 'text', payload: blank },
     { id: newId(), pageId, z: zAbove(pageElements()), ...spot },

@@ -1,5 +1,5 @@
 import { PAGE_SIZE, type ElementOf, type PageElement } from '@junk-journal/records';
-import { overlapOfBoxes, type Point, type Size } from '../geometry/box';
+import { boxCentre, overlapOfBoxes, type Box, type Point, type Size } from '../geometry/box';
 import { pageBounds } from '../geometry/element-box';
 import { resized } from './arrange';
 import { clamp } from './frame';
@@ -19,16 +19,31 @@ export function resizedText(text: ElementOf<'text'>, size: Size, growsBothWays: 
   return { ...sized, x: rounded(clamp(sized.x, half, PAGE_SIZE.width - half), 2) };
 }
 
-/** The nearest place to `wanted`, below it or else above, where a new line would cover no other text. */
-export function freeSpotForText(elements: readonly PageElement[], wanted: Point, height: number): Point {
-  const taken = elements.filter(({ kind }) => kind === 'text').map(pageBounds);
-  const lines = Array.from({ length: 6 }, (_, line) => line * height * 1.15);
-  const y = [...lines.map((step) => wanted.y + step), ...lines.map((step) => wanted.y - step)].find(
-    (middle) => {
+/** Anything that covers this much of the page is a backdrop to write on. */
+const BACKDROP_AREA = 0.5 * PAGE_SIZE.width * PAGE_SIZE.height;
+
+const isPicture = (element: PageElement) => {
+  const { width, height } = pageBounds(element);
+  return (element.kind === 'image' || element.kind === 'sticker') && width * height < BACKDROP_AREA;
+};
+
+/**
+ * Where a new line starts: the nearest place to the middle of the view, below it or else above, that covers no other text, and
+ * if it can, no picture either, on which the words could not be read as they are typed.
+ */
+export function freeSpotForText(elements: readonly PageElement[], inView: Box, height: number): Point {
+  const wanted = boxCentre(inView);
+  const texts = elements.filter(({ kind }) => kind === 'text').map(pageBounds);
+  const pictures = elements.filter(isPicture).map(pageBounds);
+  const stride = height * 1.15;
+  const steps = Array.from({ length: Math.ceil(inView.height / 2 / stride) }, (_, line) => line * stride);
+  const middles = [...steps.map((step) => wanted.y + step), ...steps.map((step) => wanted.y - step)];
+  const clearOf = (taken: readonly Box[]) =>
+    middles.find((middle) => {
       const line = { x: wanted.x - CLEAR_WIDTH / 2, y: middle - height / 2, width: CLEAR_WIDTH, height };
-      const isOnPage = line.y >= 0 && line.y + height <= PAGE_SIZE.height;
-      return isOnPage && !taken.some((box) => overlapOfBoxes(box, line));
-    },
-  );
-  return { x: rounded(wanted.x, 2), y: rounded(y ?? wanted.y, 2) };
+      const isInView = line.y >= inView.y && line.y + height <= inView.y + inView.height;
+      return isInView && !taken.some((box) => overlapOfBoxes(box, line));
+    });
+  const y = clearOf([...texts, ...pictures]) ?? clearOf(texts) ?? wanted.y;
+  return { x: rounded(wanted.x, 2), y: rounded(y, 2) };
 }

@@ -1,5 +1,4 @@
 import {
-  boxCentre,
   frameAround,
   isZoomed,
   movedView,
@@ -114,8 +113,8 @@ export class CanvasDisplay {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.scene.tidy(), TIDY_AFTER_MS);
 
-    const viewCentre = boxCentre(visiblePart(this.view, this.desk));
-    if (!dequal(viewCentre, useEditor.getState().viewCentre)) useEditor.setState({ viewCentre });
+    const inView = visiblePart(this.view, this.desk);
+    if (!dequal(inView, useEditor.getState().inView)) useEditor.setState({ inView });
   }
 
   /** Paints the page with some of its elements lifted, ready to move. */

@@ -1,7 +1,6 @@
 import { PAGE_SIZE, type ElementOf, type FontName, type TextPayload } from '@junk-journal/records';
-import { colord } from 'colord';
 import { StyleSheet, View } from 'react-native';
-import { COLOUR_PALETTES } from '@/components/pickers/colour-palettes';
+import { legibleOn } from '@/components/pickers/legible';
 import { PreviewSlider } from '@/components/pickers/PreviewSlider';
 import { DateFieldChoice } from '@/components/templates/DateFieldChoice';
 import { Button } from '@/components/ui';
@@ -19,14 +18,6 @@ const ALIGNMENTS = [
   { value: 'center', label: 'Centre' },
   { value: 'right', label: 'Right' },
 ] as const;
-
-const LEGIBLE_GAP = 0.3;
-
-/** The words' colour, unless it would be lost on a new ground. */
-function legibleOn(ground: string, colour: string): string {
-  if (Math.abs(colord(ground).brightness() - colord(colour).brightness()) >= LEGIBLE_GAP) return colour;
-  return colord(ground).isDark() ? COLOUR_PALETTES.Papers.Cream : COLOUR_PALETTES.Inks['Black ink'];
-}
 
 const setFont = restyle('text', (font: FontName) => ({ font }));
 const setSize = restyle('text', (size: number) => ({ size }));
