@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { FONTS } from '@junk-journal/records';
 import sharp from 'sharp';
 import {
   editorReady,
@@ -190,6 +191,27 @@ test(
   },
 );
 
+async function exportedAtScreenSize(page) {
+  await button(page, 'Page menu').tap();
+  await page.getByText('Export', { exact: true }).tap();
+  await page.getByRole('radio', { name: '2x', exact: true }).tap();
+  const download = page.waitForEvent('download');
+  await button(page, 'Share PNG').tap();
+  const png = await readFile(await (await download).path());
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  const { info } = await pagePixels(page);
+  const exported = await sharp(png).resize(info.width, info.height).removeAlpha().raw().toBuffer();
+  return { exported, info };
+}
+
+async function expectScreenLike(page, exported, info) {
+  await expect
+    .poll(async () => softDifference(exported, (await pagePixels(page)).data, info))
+    .toBeLessThan(40);
+  expect(await softDifference(exported, jumped(await pagePixels(page)), info)).toBeGreaterThan(40);
+}
+
 test(
   'the export matches the screen: highlighter over text, dots, and other scripts',
   { tag },
@@ -212,24 +234,29 @@ test(
     for (let dot = 0; dot < 5; dot++) await page.touchscreen.tap(at(200 + dot * 150, 1100).x, at(0, 1100).y);
     await button(page, 'Draw').tap();
 
-    await button(page, 'Page menu').tap();
-    await page.getByText('Export', { exact: true }).tap();
-    await page.getByRole('radio', { name: '2x', exact: true }).tap();
-    const download = page.waitForEvent('download');
-    await button(page, 'Share PNG').tap();
-    const png = await readFile(await (await download).path());
-    await expect(page.getByRole('dialog')).toBeHidden();
-
-    const { info } = await pagePixels(page);
-    const exported = await sharp(png).resize(info.width, info.height).removeAlpha().raw().toBuffer();
+    const { exported, info } = await exportedAtScreenSize(page);
     const rowOf = (y) => Math.round((y / 1440) * info.height) * info.width * 3;
     const white = Buffer.alloc(exported.length, 255);
     expect(shareDiffering(exported.subarray(rowOf(1090), rowOf(1110)), white), 'the dots').toBeGreaterThan(
       0.02,
     );
-    await expect
-      .poll(async () => softDifference(exported, (await pagePixels(page)).data, info))
-      .toBeLessThan(40);
-    expect(await softDifference(exported, jumped(await pagePixels(page)), info)).toBeGreaterThan(40);
+    await expectScreenLike(page, exported, info);
+  },
+);
+
+test(
+  'several scripts wrap alike on the page and in the export, in all ten fonts',
+  { tag },
+  async ({ account, device }) => {
+    const things = FONTS.map((font, at) =>
+      words(
+        'Café 👩‍👩‍👧 東京 한글 東京 한글\nمرحبا 2027 Paris!',
+        { font, size: 52, width: 480, height: 270 },
+        { x: 280 + (at % 2) * 520, y: 160 + Math.floor(at / 2) * 280 },
+      ),
+    );
+    const { page } = await openWith({ account, device }, things, { profile: { deviceScaleFactor: 2 } });
+    const { exported, info } = await exportedAtScreenSize(page);
+    await expectScreenLike(page, exported, info);
   },
 );

@@ -81,7 +81,7 @@ test(
   'photos in all eight orientations land upright, apart, and without their location',
   TAG,
   async ({ account, device }) => {
-    const { page, saved } = await openPanels({ account, device });
+    const { page, saved } = await openPanels({ account, device }, { profile: { deviceScaleFactor: 2 } });
     const files = await Promise.all(
       [1, 2, 3, 4, 5, 6, 7, 8].map((turn) => (turn === 6 ? cameraPhoto(6, 3000, 2000) : cameraPhoto(turn))),
     );
@@ -90,14 +90,31 @@ test(
     await expect.poll(saved.elements).toHaveLength(8);
     const photos = await saved.elements();
 
-    const pixelAt = await exported(page);
-    for (const { x, y, payload } of photos) {
-      expect(payload.width / payload.height).toBeCloseTo(1.5);
-      const corners = [-1, 1].flatMap((down) =>
-        [-1, 1].map((across) => pixelAt(x + across * 50, y + down * 40)),
-      );
-      Object.values(QUARTERS).forEach((colour, at) => expectColour(corners[at], colour));
-    }
+    for (const { payload } of photos) expect(payload.width / payload.height).toBeCloseTo(1.5);
+    const expectUpright = (pixelAt) => {
+      for (const { x, y } of photos) {
+        const corners = [-1, 1].flatMap((down) =>
+          [-1, 1].map((across) => pixelAt(x + across * 50, y + down * 40)),
+        );
+        Object.values(QUARTERS).forEach((colour, at) => expectColour(corners[at], colour));
+      }
+    };
+    const expectShownUpright = (locator) =>
+      expect(async () =>
+        expectUpright(
+          await pixelsOf(
+            await sharp(await locator.screenshot())
+              .resize(1080)
+              .toBuffer(),
+          ),
+        ),
+      ).toPass();
+    await expectShownUpright(page.getByTestId('page-canvas'));
+    await tapAll(page, 'Page menu', 'Export');
+    // The sheet shows the page's thumbnail.
+    await expectShownUpright(page.getByRole('dialog').locator('img').last());
+    await tapAll(page, 'Close');
+    expectUpright(await exported(page));
     const kept = await onShelf(page, account, photos[5].payload.imageKey);
     expect(await sharp(kept).metadata()).toMatchObject({ format: 'jpeg', width: 2048, height: 1365 });
     expect((await sharp(kept).metadata()).exif).toBeUndefined();

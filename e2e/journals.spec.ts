@@ -101,7 +101,9 @@ test(
     await choose(page, 'Image');
     await button(page, 'Save').tap();
     await expect(page.getByText('Choose a picture for the cover')).toBeVisible();
-    const buffer = await sharp({ create: { width: 300, height: 400, channels: 3, background: '#c33' } })
+    // Stored on its side, as a phone does. Upright it is 300 wide.
+    const buffer = await sharp({ create: { width: 400, height: 300, channels: 3, background: '#c33' } })
+      .withMetadata({ orientation: 6 })
       .jpeg()
       .toBuffer();
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Gallery').tap()]);

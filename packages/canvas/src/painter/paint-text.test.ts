@@ -107,6 +107,16 @@ describe('other scripts', () => {
     expect(largestDifference(a.bytes, b.bytes)).toBeGreaterThan(200);
   });
 
+  it.each(FONTS)('has no boxes, one family and joined Arabic in %s', async (font) => {
+    const look = async (words) => (await written({ text: words, font })).bytes;
+    const width = async (words) => (await measure({ text: words, font })).width;
+    for (const [one, other] of ['éè', '東京', '한글', 'مح']) {
+      expect(largestDifference(await look(one), await look(other))).toBeGreaterThan(200);
+    }
+    expect(await width('👩‍👩‍👧')).toBe(await width('🍓'));
+    expect(await width('ببببب')).toBeLessThan((await width('ب')) * 3);
+  });
+
   it('draws emoji in colour, and a family as one', async () => {
     expect(
       (await written({ text: '🍓' }))
