@@ -211,6 +211,10 @@ test(
       expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
       expect(x + width).toBeLessThanOrEqual(320);
     }
+    for (const name of TOOLS) {
+      const caption = button(page, name).getByText(name);
+      expect(await caption.evaluate((text) => text.scrollWidth - text.clientWidth), name).toBe(0);
+    }
     const canvas = page.getByTestId('page-canvas');
     const atRest = await canvas.boundingBox();
     await selectLayer(page);
@@ -272,3 +276,34 @@ test(
     expect(await rows.count()).toBeLessThan(100);
   },
 );
+
+test(
+  'a toast keeps off the header, and a tap goes through it to the page',
+  TAG,
+  async ({ account, device }) => {
+    const profile = { viewport: { width: 320, height: 568 } };
+    const { page } = await openPanels(
+      { account, device },
+      { contents: [shape({}, { y: 100 }), heart], profile },
+    );
+    await selectLayer(page);
+    await tapAll(page, 'More', 'Copy');
+    const toast = page.getByTestId('toast');
+    const undo = await button(page, 'Undo').boundingBox();
+    await expect.poll(async () => (await toast.boundingBox()).y).toBeGreaterThanOrEqual(undo.y + undo.height);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    const { x, y } = await centreOf(toast);
+    await page.touchscreen.tap(x, y);
+    await expect
+      .poll(async () => (await page.getByTestId('selection-frame').boundingBox()).y)
+      .toBeLessThan(y);
+  },
+);
+
+test('Sticker opens stickers, also after Image has shown the papers', TAG, async ({ account, device }) => {
+  const { page } = await openPanels({ account, device });
+  await tapAll(page, 'Image', 'Browse papers and pictures');
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Images');
+  await tapAll(page, 'Close', 'Sticker');
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Stickers');
+});

@@ -31,7 +31,7 @@ export const useAssetBrowser = create<BrowserState>(() => ({
   imagesFillPage: false,
 }));
 
-/** The Sticker tool goes back to the last tab of pictures; any other tab is opened as asked. */
+/** The Sticker tool goes back to the last tab of pictures that it was left on; any other tab is opened as asked. */
 export function openingTab(asked: BrowserTab): BrowserTab {
   const { tab } = useAssetBrowser.getState();
   return asked === 'stickers' && tab !== 'shapes' ? tab : asked;

@@ -22,7 +22,9 @@ const TABS: Option<BrowserTab>[] = [
 
 export function BrowserTabs({ initialTab, onInserted }: BrowserTabsProps) {
   const [tab, setTab] = useState(() => openingTab(initialTab));
-  useEffect(() => useAssetBrowser.setState({ tab }), [tab]);
+  useEffect(() => {
+    if (initialTab === 'stickers') useAssetBrowser.setState({ tab });
+  }, [initialTab, tab]);
   const destination = useMemo(() => editedPage(onInserted), [onInserted]);
 
   return (

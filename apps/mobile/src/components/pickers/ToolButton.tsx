@@ -8,6 +8,8 @@ export interface ToolButtonProps extends Omit<TouchableProps, 'children'> {
   /** An icon's name, or a sample of what the button stands for. */
   icon: IconName | ReactElement;
   colour?: ColourName;
+  /** As narrow as a thumb allows, with a smaller caption. */
+  compact?: boolean;
   captionless?: boolean;
   active?: boolean;
   /** Needs Premium. */
@@ -22,6 +24,7 @@ export function ToolButton({
   label,
   icon,
   colour = 'text',
+  compact,
   captionless,
   active,
   locked,
@@ -33,14 +36,20 @@ export function ToolButton({
   return (
     <Touchable
       aria-label={locked ? `${label}, Premium` : label}
-      style={[styles.button, active && styles.active, style]}
+      style={[styles.button, compact && styles.compact, active && styles.active, style]}
       {...props}
     >
       <View aria-hidden style={!captionless && styles.sample}>
         {typeof icon === 'string' ? <Icon name={icon} colour={ink} /> : icon}
       </View>
       {!captionless && (
-        <Text variant="caption" colour={ink} numberOfLines={1} maxFontSizeMultiplier={LARGEST_CAPTION}>
+        <Text
+          variant="caption"
+          colour={ink}
+          numberOfLines={1}
+          maxFontSizeMultiplier={LARGEST_CAPTION}
+          style={compact && styles.smallCaption}
+        >
           {label}
         </Text>
       )}
@@ -63,6 +72,8 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.card,
   },
+  compact: { paddingHorizontal: 0 },
+  smallCaption: { fontSize: 10, letterSpacing: -0.2 },
   active: { backgroundColor: palette.primaryTint },
   sample: { height: 28, justifyContent: 'center' },
   lock: {

@@ -14,10 +14,12 @@ export function ToastBar({ type, text1, props, isVisible, hide }: ToastBarProps)
   const action = props?.action;
   return (
     <View role={type === 'error' ? 'alert' : 'status'} aria-live="polite" testID="toast" style={styles.bar}>
-      {type === 'error' && <Icon name="alert-circle" colour="onInverse" />}
-      <Text variant="small" colour="onInverse" style={styles.message}>
-        {text1}
-      </Text>
+      <View style={styles.words}>
+        {type === 'error' && <Icon name="alert-circle" colour="onInverse" />}
+        <Text variant="small" colour="onInverse" style={styles.message}>
+          {text1}
+        </Text>
+      </View>
       {action && (
         <Touchable
           style={styles.action}
@@ -46,7 +48,10 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.card,
     backgroundColor: palette.inverse,
     boxShadow: shadow.lifted,
+    // Only its button takes a touch: work goes on under the rest.
+    pointerEvents: 'box-none',
   },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: space.md },
   action: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 }));

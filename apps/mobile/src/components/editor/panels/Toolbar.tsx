@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ToolButton } from '@/components/pickers/ToolButton';
 import type { IconName } from '@/components/ui';
-import { READING_WIDTH, space, themedStyles } from '@/theme';
+import { READING_WIDTH, themedStyles } from '@/theme';
 import { TOOLBAR_HEIGHT, TRAY_ROOM } from './dock-layout';
 
 const TOOLS = {
@@ -22,12 +22,13 @@ interface ToolbarProps {
   onPress: (tool: ToolName) => void;
 }
 
-/** Below this, the captions give way so that all seven tools stay in view. */
-const ROOM_FOR_CAPTIONS = 375;
+/** So that all seven tools stay in view, the captions shrink below one width and give way below the next. */
+const ROOM_FOR = { captions: 375, smallCaptions: 320 };
 
 export function Toolbar({ active, onPress }: ToolbarProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const room = width / fontScale;
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.ground}>
       <View role="toolbar" aria-label="Tools" style={styles.tools}>
@@ -38,8 +39,9 @@ export function Toolbar({ active, onPress }: ToolbarProps) {
             icon={TOOLS[tool]}
             active={active[tool]}
             aria-expanded={active[tool]}
-            captionless={width / fontScale < ROOM_FOR_CAPTIONS}
             style={styles.tool}
+            compact={room < ROOM_FOR.captions}
+            captionless={room < ROOM_FOR.smallCaptions}
             onPress={() => onPress(tool)}
           />
         ))}
@@ -63,6 +65,5 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
-    paddingHorizontal: space.xs,
   },
 }));

@@ -1,4 +1,4 @@
-import { pictureFrame, withEdge, type Size } from '@junk-journal/canvas';
+import { pictureFrame, withEdge, type PictureFrame, type Size } from '@junk-journal/canvas';
 import { PICTURE_EDGES, type ElementOf, type PictureEdge } from '@junk-journal/records';
 import { useState } from 'react';
 import Svg, { Path } from 'react-native-svg';
@@ -19,13 +19,23 @@ const LABELS: Record<PictureEdge, string> = {
   circle: 'Circle',
 };
 
-/** A tear and a perforation are too fine to see unless one corner is magnified. */
-const MAGNIFIED: readonly PictureEdge[] = ['torn', 'stamp'];
+/** A true tear or perforation is too fine to see at this size, so these two are drawn coarser. */
+const COARSE: Partial<Record<PictureEdge, Pick<PictureFrame, 'outline' | 'opening'>>> = {
+  torn: {
+    outline:
+      'M-44-42l16-7 11 7 17-8 13 8 14-6 17 5-5 17 8 14-7 16 6 15-5 12 3 15-18-4-12 8-16-8-15 7-14-7-17 4 5-17-8-15 7-15-7-15 6-12z',
+    opening: 'M-32-31l15-1 16-6 14 7 18-3-3 16 5 14-5 17 3 20-18-2-15 1-14 2-16-2 1-20-3-15 4-16z',
+  },
+  stamp: {
+    outline: `M-48-48${['h8a8 8 0 0 0 16 0h8', 'v8a8 8 0 0 0 0 16v8', 'h-8a8 8 0 0 0-16 0h-8', 'v-8a8 8 0 0 0 0-16v-8'].map((bite) => bite.repeat(3)).join('')}z`,
+    opening: 'M-29-29h58v58h-58z',
+  },
+};
 
 const OPTIONS = PICTURE_EDGES.map((edge) => {
-  const { outline, opening } = pictureFrame({ width: 90, height: 100, edge, seed: 3 });
+  const { outline, opening } = COARSE[edge] ?? pictureFrame({ width: 90, height: 100, edge, seed: 3 });
   const sample = (
-    <Svg width={28} height={28} viewBox={MAGNIFIED.includes(edge) ? '-47 -52 44 44' : '-52 -52 104 104'}>
+    <Svg width={28} height={28} viewBox="-52 -52 104 104">
       <Path
         d={outline}
         fill={onPaper.white}

@@ -32,6 +32,8 @@ export function Inspector({ label, properties, extras, base, pinned, opened, may
   const [openLabel, setOpenLabel] = useState(hasRoom ? opened : undefined);
   const shown = properties.filter((property) => property !== false);
   const control = shown.find((property) => property.label === openLabel)?.control;
+  // One control that starts open needs no button to choose it.
+  const hasButtons = !(hasRoom && shown.length === 1 && control && opened);
   const isStacked = hasRoom && base !== undefined && shown.length > 0;
 
   // A control that is closed under the finger never settles.
@@ -59,7 +61,7 @@ export function Inspector({ label, properties, extras, base, pinned, opened, may
           {control}
         </View>
       )}
-      {isStacked && (
+      {isStacked && hasButtons && (
         <View style={[styles.row, styles.ruled]}>
           <ScrollRow>{buttons}</ScrollRow>
         </View>
