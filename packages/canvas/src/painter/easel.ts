@@ -96,8 +96,11 @@ export class Easel {
 
   /** Paints several things as one, so that they do not show through each other when faded. */
   faded(canvas: SkCanvas, alpha: number, bounds: Box, paintAll: () => void): void {
-    if (alpha < 1) this.withPaint({ colour: '#000000', alpha }, (paint) => canvas.saveLayer(paint, bounds));
-    else canvas.save();
+    if (alpha < 1) {
+      // Given a plain box, a phone's `saveLayer` reads it from memory that it has already freed.
+      const rect = this.skia.XYWHRect(bounds.x, bounds.y, bounds.width, bounds.height);
+      this.withPaint({ colour: '#000000', alpha }, (paint) => canvas.saveLayer(paint, rect));
+    } else canvas.save();
     paintAll();
     canvas.restore();
   }
