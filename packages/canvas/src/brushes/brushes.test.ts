@@ -78,6 +78,21 @@ describe.each(BRUSHES)('%s', (brush) => {
     expect(apart).toHaveLength(0);
   });
 
+  it('looks the same when painted whole after each point', async () => {
+    const [first, ...rest] = LOOP;
+    const trail = new InkTrail(stroke({ brush, points: LOOP }).payload, first);
+    const grown = await capture((canvas, painter) => {
+      for (const point of rest) {
+        trail.add(point);
+        canvas.clear(inkColour('#ffffff'));
+        painter.paintGrowingInk(canvas, trail);
+      }
+    });
+    const settled = await drawn({ brush, points: LOOP }, { ground: '#ffffff' });
+    expect(trail.pieces().length).toBeGreaterThan(2);
+    expect(largestDifference(grown.bytes, settled.bytes)).toBeLessThanOrEqual(2);
+  });
+
   it('looks the same live as settled, in whichever element it lands', async () => {
     const shifted = stroke({ brush, points: LOOP.map(([x, y, pressure]) => [x - 32, y + 16, pressure]) });
     const settled = await render([place(shifted, { x: 32, y: -16 })], { ground: '#ffffff' });

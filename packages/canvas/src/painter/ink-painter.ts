@@ -36,6 +36,9 @@ export class InkPainter {
     dispose: disposeOf,
   });
 
+  /** The pieces of the pen-down last painted whole that can no longer change. */
+  private sealed: { trail: InkTrail; count: number; mark: Mark } | undefined;
+
   constructor(private readonly easel: Easel) {}
 
   paintStroke(canvas: SkCanvas, stroke: StrokePayload, opacity: number, pass: PaintPass): void {
@@ -51,6 +54,41 @@ export class InkPainter {
     const mark = this.markOf(trail, pieces);
     this.paintMark(canvas, mark, trail.style, trail.style.opacity, 'whole');
     disposeOf([mark]);
+  }
+
+  /** Hands Skia only the pieces that are new since the last call, so a point costs little however long the line is. */
+  paintGrowing(canvas: SkCanvas, trail: InkTrail): void {
+    const pieces = trail.pieces();
+    const count = pieces.length - 1;
+    if (count === 0) return this.paintPieces(canvas, trail, pieces);
+    const whole = this.extended(this.sealedMark(trail, pieces.slice(0, count)), trail, pieces.slice(count));
+    this.paintMark(canvas, whole, trail.style, trail.style.opacity, 'whole');
+    disposeOf([whole]);
+  }
+
+  private sealedMark(trail: InkTrail, pieces: readonly InkPiece[]): Mark {
+    const last = this.sealed;
+    if (last?.trail === trail && last.count === pieces.length) return last.mark;
+    const mark =
+      last?.trail === trail
+        ? this.extended(last.mark, trail, pieces.slice(last.count))
+        : this.markOf(trail, pieces);
+    if (last) disposeOf([last.mark]);
+    this.sealed = { trail, count: pieces.length, mark };
+    return mark;
+  }
+
+  private extended(start: Mark, trail: InkTrail, pieces: readonly InkPiece[]): Mark {
+    const end = this.markOf(trail, pieces);
+    const coats = start.coats.map((path, coat) => {
+      const builder = this.easel.skia.PathBuilder.MakeFromPath(path);
+      for (const more of end.coats.slice(coat, coat + 1)) builder.addPath(more);
+      const joined = builder.build();
+      builder.dispose();
+      return joined;
+    });
+    disposeOf([end]);
+    return { origin: start.origin, bounds: unionOfBoxes([start.bounds, end.bounds]), coats };
   }
 
   private markOf({ origin, style }: InkTrail, pieces: readonly InkPiece[]): Mark {

@@ -90,4 +90,9 @@ export class Painter {
   paintLiveInk(canvas: SkCanvas, trail: InkTrail, pieces: readonly InkPiece[]): void {
     this.ink.paintPieces(canvas, trail, pieces);
   }
+
+  /** Paints the whole of such a pen-down, for a canvas that keeps nothing from one frame to the next. */
+  paintGrowingInk(canvas: SkCanvas, trail: InkTrail): void {
+    this.ink.paintGrowing(canvas, trail);
+  }
 }

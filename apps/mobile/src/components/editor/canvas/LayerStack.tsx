@@ -1,4 +1,4 @@
-import { PAGE_BOX, paperMarkings } from '@junk-journal/canvas';
+import { PAGE_BOX, paperMarkings, type InkTrail, type Painter } from '@junk-journal/canvas';
 import {
   Canvas,
   createPicture,
@@ -13,6 +13,7 @@ import {
   StrokeCap,
   StrokeJoin,
   type SkCanvas,
+  type SkPicture,
 } from '@shopify/react-native-skia';
 import { useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,6 +22,17 @@ import { usePainter } from '@/components/page-view';
 import type { LayerStackProps } from './layer-stack-props';
 import { MovingLayer } from './MovingLayer';
 import { rubbingPath, type Rubbing } from './traces';
+
+/** By a pen-down's last piece, which is replaced only when it grows. */
+const recordings = new WeakMap<object, SkPicture>();
+
+/** The pen-downs that wait for a layer are recorded once, not at each move of the next one. */
+function recordingOf(painter: Painter, trail: InkTrail): SkPicture {
+  const tip = trail.pieces().at(-1) ?? trail;
+  const recording = recordings.get(tip) ?? createPicture((canvas) => painter.paintGrowingInk(canvas, trail));
+  recordings.set(tip, recording);
+  return recording;
+}
 
 function paintRubbing(canvas: SkCanvas, rubbing: Rubbing): void {
   const path = Skia.Path.MakeFromSVGString(rubbingPath(rubbing));
@@ -46,7 +58,7 @@ export function LayerStack({ ref, scene, background, live: { view, placements } 
     showInk: (trails) =>
       ink.set(
         createPicture((canvas) =>
-          trails.forEach((trail) => painter?.paintLiveInk(canvas, trail, trail.pieces())),
+          trails.forEach((trail) => painter && canvas.drawPicture(recordingOf(painter, trail))),
         ),
       ),
     showRubbings: (rubbings) =>
