@@ -2,7 +2,7 @@ import { plainInkPath, PAGE_BOX, plainInkLook, type InkTrail } from '@junk-journ
 import { useImperativeHandle, useRef, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
-import { setSvgProps } from '@/lib/svg-props';
+import { setSvgMatrix, setSvgProps } from '@/lib/svg-props';
 import { useEditor } from '@/stores/editor';
 import type { PenLineHandle } from './traces';
 
@@ -25,8 +25,8 @@ export function PenLine({ ref }: PenLineProps) {
     show(trail, view) {
       if (!trail && !shown.current.trail) return;
       if (trail && trail !== shown.current.trail) {
-        setSvgProps(page.current, { transform: `translate(${view.x} ${view.y}) scale(${view.scale})` });
-        setSvgProps(line.current, { transform: `translate(${trail.origin.x} ${trail.origin.y})` });
+        setSvgMatrix(page.current, [view.scale, 0, 0, view.scale, view.x, view.y]);
+        setSvgMatrix(line.current, [1, 0, 0, 1, trail.origin.x, trail.origin.y]);
       }
       const pieces = trail?.pieces() ?? [];
       const sealed = pieces.slice(0, -1);
