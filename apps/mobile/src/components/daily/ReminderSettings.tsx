@@ -27,7 +27,7 @@ export function ReminderSettings() {
         detail="Only on days when you have not opened the app"
         trailing={
           <Switch
-            aria-label="Daily reminder"
+            accessibilityLabel="Daily reminder"
             value={on}
             trackColor={{ true: palette.primary }}
             onValueChange={(wanted) =>

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Segments, Sheet } from '@/components/ui';
 import { space } from '@/theme';
 import { COLOUR_PALETTES, coloursIn, PALETTE_NAMES } from './colour-palettes';
@@ -23,8 +23,6 @@ const VIEWS = [
 export function ColourSheet({ title, value, onChange, onPreview, onClose }: ColourSheetProps) {
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('palettes');
   const [recent] = useState(recentColours);
-  // It can open while a text is being typed, and there is no room for both.
-  useEffect(() => Keyboard.dismiss(), []);
   const choice = { value, onChange };
   return (
     <Sheet clear title={title} onClose={onClose}>

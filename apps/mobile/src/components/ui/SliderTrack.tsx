@@ -23,8 +23,9 @@ export function SliderTrack({ label, value, min, max, step, reading, onChange, o
 
   return (
     <NativeSlider
-      aria-label={label}
-      aria-valuetext={reading}
+      // A native control does not read the `aria-` props.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: reading }}
       tapToSeek
       value={heldAt ?? value}
       minimumValue={min}

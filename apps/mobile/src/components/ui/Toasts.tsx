@@ -1,6 +1,8 @@
 import { usePathname } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useKeyboardHeight } from '@/lib/keyboard-height';
+import { space } from '@/theme';
 import { ToastBar } from './ToastBar';
 
 const CONFIG: ToastConfig = {
@@ -14,6 +16,7 @@ const HEADER_CLEARANCE = 56;
 
 export function Toasts() {
   const { top, bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
   // The foot of the editor is all tools.
   const position = usePathname().startsWith('/page/') ? 'top' : 'bottom';
   return (
@@ -21,7 +24,9 @@ export function Toasts() {
       config={CONFIG}
       position={position}
       topOffset={top + HEADER_CLEARANCE}
-      bottomOffset={bottom + TAB_BAR_CLEARANCE}
+      // Its own way round the keyboard is for iOS alone.
+      avoidKeyboard={false}
+      bottomOffset={Math.max(bottom + TAB_BAR_CLEARANCE, keyboard + space.md)}
     />
   );
 }

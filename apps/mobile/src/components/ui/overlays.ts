@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { takeBackKey } from '@/lib/back-key';
 
@@ -24,6 +25,8 @@ export function useOverlay(content: ReactNode, onDismiss: () => void): void {
   const currentPath = usePathname();
   const [path] = useState(currentPath);
   const dismiss = useEffectEvent(onDismiss);
+  // A keyboard that is already up would hide it, and type into the field beneath.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => setOverlay(id, { content, path }), [id, content, path]);
   useLayoutEffect(() => () => setOverlay(id), [id]);
   useEffect(() => (path === currentPath ? takeBackKey(() => dismiss()) : undefined), [path, currentPath]);
