@@ -16,7 +16,8 @@ export default function RootLayout() {
   return (
     <AppProviders>
       <SessionGate>
-        <Stack screenOptions={{ headerShown: false }}>
+        {/* From iOS 26 a swipe anywhere goes back, which would fight turning pages and sliders. The edge still does. */}
+        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           <Stack.Protected guard={signedIn}>
             <Stack.Screen name="index" />
             <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />

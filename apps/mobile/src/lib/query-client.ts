@@ -1,5 +1,7 @@
 import { BackendFailure } from '@junk-journal/backend-client';
-import { QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
 
 const isWorthRetrying = (failures: number, error: Error) =>
   failures < 1 && error instanceof BackendFailure && error.kind === 'server';
@@ -11,3 +13,12 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Fetches again when the connection or the user comes back. By itself the library hears only a browser's events. */
+export function refetchOnReturn(): () => void {
+  const listeners = [
+    addNetworkStateListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false)),
+    AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active')),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}

@@ -1,11 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { Toasts } from '@/components/ui/Toasts';
-import { queryClient } from '@/lib/query-client';
+import { queryClient, refetchOnReturn } from '@/lib/query-client';
+import { setSystemScheme } from '@/lib/system-scheme';
+import { useAppearance } from '@/stores/appearance';
 import { palettes, useScheme } from '@/theme';
 
 interface AppProvidersProps {
@@ -32,6 +34,9 @@ function navigationTheme(base: typeof DefaultTheme, scheme: keyof typeof palette
 
 export function AppProviders({ children }: AppProvidersProps) {
   const scheme = useScheme();
+  const choice = useAppearance((appearance) => appearance.choice);
+  useEffect(() => setSystemScheme(choice), [choice]);
+  useEffect(() => refetchOnReturn(), []);
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
