@@ -6,9 +6,16 @@ import { defineConfig, includeIgnoreFile } from 'eslint/config';
 import globals from 'globals';
 import { fileURLToPath } from 'node:url';
 import tseslint from 'typescript-eslint';
+import { phoneRules } from './configs/eslint-phones.js';
 
 /** Imports run one way: a package may use only those on earlier lines. */
-const LAYERS = [['records'], ['rules'], ['canvas', 'catalogue', 'backend-client'], ['device-store'], ['outbox']];
+const LAYERS = [
+  ['records'],
+  ['rules'],
+  ['canvas', 'catalogue', 'backend-client'],
+  ['device-store'],
+  ['outbox'],
+];
 
 const layerRules = LAYERS.flatMap((layer, depth) =>
   layer.map((name) => {
@@ -18,7 +25,10 @@ const layerRules = LAYERS.flatMap((layer, depth) =>
         group: ['@junk-journal/*', ...allowed.map((lower) => `!@junk-journal/${lower}`)],
         message: `${name} may import only: ${allowed.join(', ') || 'no other package'}.`,
       },
-      { regex: '^(react|react-dom|react-native.*|expo.*|@expo/.*|zustand)$', message: 'Packages run without React or Expo.' },
+      {
+        regex: '^(react|react-dom|react-native.*|expo.*|@expo/.*|zustand)$',
+        message: 'Packages run without React or Expo.',
+      },
       { regex: '\\.\\./(apps|packages)/', message: 'Import another package by its name.' },
     ];
     return { files: [`packages/${name}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -46,6 +56,7 @@ export default defineConfig(
     },
   },
   layerRules,
+  phoneRules,
   { files: ['apps/{mobile,admin}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     // Metro and Jest read these as CommonJS.
