@@ -199,7 +199,7 @@ test(
 );
 
 test(
-  'late tiles look like loading, and Tab goes through tiles in reading order after scrolling',
+  'late tiles look like loading, those that have gone stop loading, and Tab keeps to reading order',
   { tag },
   async ({ account, device }) => {
     const { pageId } = await seedPage(account);
@@ -210,6 +210,9 @@ test(
     await page.route('**/api/assets/*/file*', (route) => gate.then(() => route.continue()));
     await choose(browser, 'Washi tape');
     await expect(browser.getByTestId('loading').first()).toBeVisible();
+    const cancelling = page.waitForEvent('requestfailed', (request) => request.url().includes('size=thumb'));
+    await choose(browser, 'Paper scraps');
+    await cancelling;
     letThrough();
     await expect(browser.getByTestId('loading')).toHaveCount(0);
 

@@ -277,3 +277,27 @@ test(
     await expect.poll(() => tileNames(page)).toEqual(['Piece 997']);
   },
 );
+
+test(
+  'a long library keeps its place, and its few tiles, under another screen',
+  { tag },
+  async ({ account, device }) => {
+    await account.seed(
+      Array.from({ length: 120 }, (_, at) => componentEdits(account, { name: `Piece ${at}` })).flat(),
+    );
+    const page = await openAt(device, '/favourites');
+    await expect(tiles(page).first()).toBeVisible();
+    const [first] = await tileNames(page);
+    await page.getByTestId('tile-grid').hover();
+    await page.mouse.wheel(0, 2000);
+    await expect(tile(page, first)).toBeHidden();
+    const middle = (await tileNames(page))[15];
+    await expect(tile(page, middle)).toBeInViewport();
+
+    await button(page, 'Settings').click();
+    await expect(tile(page, middle)).toBeHidden();
+    expect(await tiles(page).count()).toBeLessThan(50);
+    await button(page, 'Back').tap();
+    await expect(tile(page, middle)).toBeInViewport();
+  },
+);

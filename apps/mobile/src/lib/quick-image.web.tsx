@@ -2,7 +2,9 @@ import type { QuickImageProps } from './quick-image-types';
 
 /** A browser carries on fetching for an image that has left the page, ahead of those now in view. */
 const stopFetchingOnceGone = (image: HTMLImageElement) => () => {
-  if (!image.complete) image.removeAttribute('src');
+  queueMicrotask(() => {
+    if (!image.isConnected && !image.complete) image.removeAttribute('src');
+  });
 };
 
 /** A bare element: in a browser, expo-image measures itself and renders three times for each picture. */

@@ -20,6 +20,7 @@ export interface Scrolling {
 const SPARE_ROWS = 3;
 /** A new listing mounts only what is in view until then: that loads first, and the next keystroke may replace it. */
 const SETTLE_MS = 600;
+/** Rows that pass sooner than this after one another are a fling, during which no thumbnail is painted. */
 const REST_MS = 150;
 
 /** Gives a function that keeps thumbnails from being painted until its calls have stopped. */
@@ -59,14 +60,17 @@ export function useRowsInView(rows: Rows, { listing, startIndex = 0, onScrolled 
     reportedIndex.current = undefined;
   }, [listing]);
 
+  const rowAt = (y: number) => Math.max(0, Math.floor((y - headerHeight) / rowHeight));
+
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { y } = nativeEvent.contentOffset;
-    if (y === offset.current) return;
+    // A browser takes a covered screen out of the layout, where it reads as scrolled to the top.
+    if (y === offset.current || nativeEvent.layoutMeasurement.height === 0) return;
     offset.current = y;
-    holdWhileMoving();
-    const index = Math.max(0, Math.floor((y - headerHeight) / rowHeight)) * columns;
+    const index = rowAt(y) * columns;
     if (index === reportedIndex.current) return;
     reportedIndex.current = index;
+    holdWhileMoving();
     onScrolled?.(index);
     startTransition(() => setTop({ listing, index, isSettled: true }));
   }
@@ -76,13 +80,13 @@ export function useRowsInView(rows: Rows, { listing, startIndex = 0, onScrolled 
   const topRow = Math.min(wantedRow, Math.max(0, rowCount - rowsInView + 1));
   const spare = top.isSettled ? SPARE_ROWS : 0;
 
-  // On opening, and when the screen turns, the first tile in view stays the first.
+  // On opening, on being uncovered and when the screen turns, the first tile in view stays the first.
   const placedFor = useRef(0);
   function onContentSizeChange(width: number): void {
-    if (width === 0 || width === placedFor.current) return;
+    if (width === placedFor.current) return;
     placedFor.current = width;
-    if (wantedRow > 0)
-      scroller.current?.scrollTo({ y: headerHeight + wantedRow * rowHeight, animated: false });
+    const y = rowAt(offset.current) === wantedRow ? offset.current : headerHeight + wantedRow * rowHeight;
+    if (width > 0) scroller.current?.scrollTo({ y, animated: false });
   }
 
   return {
