@@ -119,7 +119,7 @@ test('an import is refused, adding nothing, for Premium, at the limits and for b
   expect((await importing(premium, templateIdOf('keepsake-album'))).json().pageIds).toHaveLength(8);
 });
 
-test('a published page keeps its photo after the curator has left, and shows a free user only its preview', async () => {
+test('a published page keeps its photo, as cropped, after the curator has left, and shows a free user only its preview', async () => {
   const curator = await server.signUp({ isCurator: true });
   const form = new FormData();
   const red = await sharp({ create: { width: 40, height: 40, channels: 3, background: '#ff0000' } })
@@ -127,7 +127,8 @@ test('a published page keeps its photo after the curator has left, and shows a f
     .toBuffer();
   form.append('file', new Blob([red]), 'red.png');
   const { key } = (await curator.call('POST', '/media', form)).json();
-  const photo = { kind: 'image', payload: { width: 900, height: 900, imageKey: key } };
+  const crop = { x: 0, y: 0, width: 0.5, height: 0.5 };
+  const photo = { kind: 'image', payload: { width: 900, height: 900, imageKey: key, crop } };
   const { journalId, pageIds } = await journalWith(curator, 1, [photo]);
   const publication = {
     journalId,
@@ -152,8 +153,10 @@ test('a published page keeps its photo after the curator has left, and shows a f
 
   const place = { journalId: (await journalWith(premium, 0)).journalId, anchor: 'end' };
   await importing(premium, id, { place });
-  expect(await recordsOf(premium, 'element')).toMatchObject([photo]);
-  expect((await premium.call('GET', `/media/${key}`)).statusCode).toBe(200);
+  const [{ payload }] = await recordsOf(premium, 'element');
+  const copy = (await premium.call('GET', `/media/${payload.imageKey}`)).rawPayload;
+  expect(await sharp(copy).metadata()).toMatchObject({ width: 20, height: 20 });
+  expect((await premium.call('GET', `/templates/${id}/photos/${key}`)).statusCode).toBe(404);
 });
 
 test('a published journal is imported whole under new ids, and nobody else’s can be published', async () => {

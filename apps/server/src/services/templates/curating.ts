@@ -8,17 +8,19 @@ import {
   type TemplateContent,
   type TemplateRevision,
 } from '@junk-journal/records';
-import { byStacking, elementsForTemplate, livePagesOf, photoKeysOf } from '@junk-journal/rules';
+import { byStacking, elementsForTemplate, livePagesOf } from '@junk-journal/rules';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { syncedRows, templates, type UserRow } from '../../db/schema';
 import { writeWhole } from '../../lib/files';
+import { sha256 } from '../../lib/hash';
 import { HttpProblem, notFound } from '../../lib/problems';
 import { storableText } from '../../lib/storable-text';
 import type { Settings } from '../../settings';
 import { readMedia } from '../media';
 import { outlineOf, readTemplate } from './collection';
 import { templatePhotoFile } from './pictures';
+import { withShownPhotos } from './shown-photos';
 
 const MOST_PAGES = 100;
 const MOST_MEGABYTES = 10;
@@ -80,24 +82,28 @@ export async function publishTemplate(
   publication: Publication,
 ): Promise<Template> {
   const id = randomUUID();
-  const content = await contentFrom(db, curator.id, id, publication);
-  const outline = outlineOf(content);
-  if (outline.contentBytes > MOST_MEGABYTES * 1_000_000) {
+  const source = await contentFrom(db, curator.id, id, publication);
+  if (outlineOf(source).contentBytes > MOST_MEGABYTES * 1_000_000) {
     throw new HttpProblem(413, 'too-large', `A template holds up to ${MOST_MEGABYTES} MB of ink and text`);
   }
-  for (const key of photoKeysOf(content)) {
-    const photo = await readMedia(db, settings, curator.id, key);
-    if (!photo) {
+  const content = await withShownPhotos(source, {
+    async read(key) {
+      const photo = await readMedia(db, settings, curator.id, key);
+      if (photo) return photo.data;
       throw new HttpProblem(
         409,
         'missing-photo',
         'A photo has not reached the server yet. Let the app sync first',
       );
-    }
-    await writeWhole(templatePhotoFile(settings.dataDir, id, key), photo.data);
-  }
+    },
+    async keep(photo) {
+      const key = sha256(photo);
+      await writeWhole(templatePhotoFile(settings.dataDir, id, key), photo);
+      return key;
+    },
+  });
   await db.insert(templates).values({
-    ...outline,
+    ...outlineOf(content),
     id,
     content,
     kind: content.cover ? 'journal' : 'page',
