@@ -30,6 +30,8 @@ export const elementBaseSchema = placementSchema.extend({
   ticks: z.array(z.string().regex(/^\d{1,4}$/)).max(1600),
   /** Put there by a daily template and not filled in since. */
   seeded: z.boolean(),
+  /** The daily template that put it there. */
+  startedFrom: idSchema.optional(),
   /** The change that last wrote the payload; at first, the element's own id. */
   writeId: idSchema,
 });

@@ -74,5 +74,6 @@ export function freshElement<Content extends ElementContent>(
 
 /** A deep copy that shares no id with its source. */
 export function copyElement(source: PageElement, id: string, pageId: string): PageElement {
-  return { ...structuredClone(source), id, pageId, writeId: id, seeded: false };
+  const { startedFrom: _, ...copy } = structuredClone(source);
+  return { ...copy, id, pageId, writeId: id, seeded: false };
 }

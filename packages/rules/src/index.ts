@@ -8,6 +8,7 @@ export * from './ids';
 export * from './media-keys';
 export * from './page-order';
 export * from './provenance';
+export * from './rival-starts';
 export * from './recovered';
 export * from './stacking';
 export * from './streak';

@@ -37,10 +37,16 @@ export function stackedUnder(
 }
 
 /** What a daily page starts with: the same on every device, and no content until it is filled in. */
-export const dayElementsFrom = (template: TemplatePage, pageId: string, dating: Dating): PageElement[] =>
+export const dayElementsFrom = (
+  templateId: string,
+  template: TemplatePage,
+  pageId: string,
+  dating: Dating,
+): PageElement[] =>
   stackedUnder(elementsFromTemplate(template, pageId, dating), []).map((element) => ({
     ...element,
     seeded: true,
+    startedFrom: templateId,
   }));
 
 /** The keys of the photos on a template's cover and pages. */

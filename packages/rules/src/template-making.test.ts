@@ -46,7 +46,8 @@ test('a template covers the shortest time that any of its fields tells apart', (
 
 test('a day starts with the same elements on every device, beneath the user’s, and they are no content', () => {
   const template = { background: DEFAULT_PAPER, elements: [field('date'), field('weekday')] };
-  const start = (locale) => dayElementsFrom(template, 'day', { date: '2028-02-07', locale, weekStart: 1 });
+  const start = (locale) =>
+    dayElementsFrom('log', template, 'day', { date: '2028-02-07', locale, weekStart: 1 });
   const [english, german] = [start('en-GB'), start('de-DE')];
   expect(english.map(({ id }) => id)).toEqual(german.map(({ id }) => id));
   expect(Math.max(...english.map(({ z }) => z))).toBeLessThan(0);

@@ -55,7 +55,7 @@ async function dailyElements(date: string): Promise<PageElement[]> {
   const id = templateIdFor(date);
   const pageId = dayPageId(accountId(), date);
   const page = id && (await readTemplate(id)).pages[0];
-  return page ? dayElementsFrom(page, pageId, datingFor(date)) : [];
+  return page ? dayElementsFrom(id, page, pageId, datingFor(date)) : [];
 }
 
 const repapering = (page: Page, date: string) =>

@@ -5,6 +5,7 @@ import type { Db } from '../../db/database';
 import { users, type UserRow } from '../../db/schema';
 import type { Settings } from '../../settings';
 import { claimMedia } from '../media';
+import { settleDailyTemplates } from './daily-templates';
 import { applyElementChange } from './element-change';
 import { applyRecordChange } from './record-change';
 import { Refused } from './refusals';
@@ -55,6 +56,11 @@ export async function mergeChanges(
     }
   }
 
+  await settleDailyTemplates(
+    tx,
+    rows,
+    fresh.filter(({ id }) => rows.hasReceipt(id)),
+  );
   if (fresh.some(({ entity }) => entity === 'visit')) await cacheStreak(tx, rows);
   await rows.write();
   const usedKeys = new Set(changes.filter(({ id }) => rows.hasReceipt(id)).flatMap(mediaKeysOf));
