@@ -6,12 +6,21 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+let expiry: ReturnType<typeof setTimeout> | undefined;
+
+/** The library's own timer gives up for good if it ends while a finger is on the toast. */
+function show(type: 'info' | 'error', text1: string, action: ToastAction | undefined, ms: number): void {
+  Toast.show({ type, text1, props: { action }, autoHide: false });
+  clearTimeout(expiry);
+  expiry = setTimeout(dismissToast, ms);
+}
+
 export function notify(message: string, action?: ToastAction): void {
-  Toast.show({ type: 'info', text1: message, props: { action }, visibilityTime: action ? 8000 : 4000 });
+  show('info', message, action, action ? 8000 : 4000);
 }
 
 export function notifyError(error: unknown, action?: ToastAction): void {
-  Toast.show({ type: 'error', text1: messageOf(error), props: { action }, visibilityTime: 8000 });
+  show('error', messageOf(error), action, 8000);
 }
 
 /** For when the user has moved on to a sheet, whose rows the toast would cover. */
