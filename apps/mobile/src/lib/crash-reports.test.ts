@@ -27,7 +27,11 @@ it('reports an error without anything that the user wrote', async () => {
     breadcrumbs: [{ message: 'Dear diary' }],
     extra: { payload: 'Dear diary' },
     exception: {
-      values: [{ type: 'SyntaxError', value: 'Unexpected token, "Dear diary" is not valid JSON' }],
+      values: [
+        { type: 'SyntaxError', value: 'Unexpected token, "Dear diary" is not valid JSON' },
+        { type: 'TypeError', value: "Cannot read properties of null (reading 'Dear diary')" },
+        { type: 'UnhandledRejection', value: 'Non-Error promise rejection captured with value: Dear diary' },
+      ],
     },
   });
   expect(JSON.stringify(sent)).not.toContain('diary');

@@ -2,11 +2,11 @@ import type { ErrorEvent } from '@sentry/react-native';
 
 const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
 
-/** Keeps the kind of error and where it arose. Messages can quote the user's words, so quoted parts go. */
+/** Keeps the kind of error and where it arose. Messages can quote the user's words, so quoted parts and thrown values go. */
 function withoutContent({ breadcrumbs, extra, request, user, message, ...event }: ErrorEvent): ErrorEvent {
   const values = event.exception?.values?.map((exception) => ({
     ...exception,
-    value: exception.value?.replace(/["“].*["”]/s, '"…"'),
+    value: exception.value?.replace(/["“'`].*["”'`]/s, '"…"').replace(/(with value:).*/s, '$1 …'),
   }));
   return { ...event, exception: { values } };
 }
