@@ -1,6 +1,8 @@
+import AxeBuilder from '@axe-core/playwright';
 import { listAssets, listRequests, postRequest } from '@junk-journal/backend-client';
 import sharp from 'sharp';
 import { PASSWORD } from './support/account';
+import { seedPage } from './support/editor';
 import { button, expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1100, height: 800 }, isMobile: false });
@@ -58,4 +60,28 @@ test('a curator sets the status of a request', async ({ page, account }) => {
         (await listRequests(account.backend.request, {})).items.find((request) => request.id === id).status,
     )
     .toBe('planned');
+});
+
+test('no area has an axe finding, or overflows at 320 px with large text', async ({ page, account }) => {
+  await account.makeCurator();
+  await seedPage(account, []);
+  await postRequest(account.backend.request, { title: 'W'.repeat(80), body: '' });
+  // Pictures are drawn on first request, which would only slow this down.
+  await page.route('**/api/**', (route) =>
+    route.request().resourceType() === 'image' ? route.abort() : route.fallback(),
+  );
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, account);
+  await page.addStyleTag({ content: 'html { font-size: 150% }' });
+  for (const [area, colorScheme] of [
+    ['Assets', 'light'],
+    ['Templates', 'dark'],
+    ['Requests', 'light'],
+  ]) {
+    await page.emulateMedia({ colorScheme });
+    await button(page, area).click();
+    await expect(page.getByRole('listitem').first()).toBeVisible();
+    expect((await new AxeBuilder({ page }).analyze()).violations, area).toEqual([]);
+    expect(await page.evaluate(() => document.documentElement.scrollWidth), area).toBe(320);
+  }
 });

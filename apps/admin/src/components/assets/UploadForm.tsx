@@ -36,7 +36,14 @@ export function UploadForm({ onUploaded }: UploadFormProps) {
     <form aria-label="Upload assets" className="card flex flex-col gap-2" action={(form) => mutate(form)}>
       <div className="flex flex-wrap items-end gap-3">
         <Labelled label="Pictures">
-          <input name="pictures" type="file" accept="image/*" multiple required className="control py-2.5" />
+          <input
+            name="pictures"
+            type="file"
+            accept="image/*"
+            multiple
+            required
+            className="control py-2.5 file:mr-3 file:font-semibold file:text-primary"
+          />
         </Labelled>
         <CategorySelect />
         <Button type="submit" variant="filled" disabled={isPending}>
