@@ -1,4 +1,4 @@
-import { freeSpotForText, resizedText } from '@junk-journal/canvas';
+import { freeSpotForText, resizedText, type DayRoom } from '@junk-journal/canvas';
 import type { ElementOf, PageElement, TextPayload } from '@junk-journal/records';
 import {
   adding,
@@ -26,6 +26,8 @@ interface Typing {
   original: TextElement | null;
   /** What this device last saved, so that a version that arrives meanwhile is not silently replaced. */
   saved: TextElement | null;
+  /** Its style comes from its place, and is no choice of the user's to remember. */
+  isFitted?: boolean;
   timer?: ReturnType<typeof setTimeout>;
 }
 
@@ -111,7 +113,7 @@ export function finishText(): void {
   const step = editBetween(session.original, kept);
   if (step.length > 0) recordStep(draft.pageId, step);
   if (kept && step.length > 0) refit(session, kept, step).catch(reportError);
-  if (kept && !session.original) rememberTextStyle(kept.payload);
+  if (kept && !session.original && !session.isFitted) rememberTextStyle(kept.payload);
   useEditor.setState({
     draft: null,
     editingTextId: null,
@@ -120,8 +122,8 @@ export function finishText(): void {
   showHistory();
 }
 
-function beginTyping(draft: TextElement, original: TextElement | null): void {
-  typing = { original, saved: original };
+function beginTyping(draft: TextElement, original: TextElement | null, isFitted = false): void {
+  typing = { original, saved: original, isFitted };
   useEditor.setState({ draft, editingTextId: draft.id, selectedIds: [draft.id], tool: 'select' });
   showHistory();
 }
@@ -148,6 +150,22 @@ export function editText(id: string): void {
   finishText();
   const element = pageElements().find((other) => other.id === id);
   if (element?.kind === 'text') beginTyping(element, element);
+}
+
+/** Opens the text in a calendar's day, or a new one under the day's number. */
+export function writeInDay(calendar: ElementOf<'shape'>, { x, y, width, height, holds }: DayRoom): void {
+  finishText();
+  const written = pageElements().find((other) => other.kind === 'text' && !other.locked && holds(other));
+  if (written) return editText(written.id);
+  const label = calendar.payload.grid?.labelStyle;
+  if (!label || !hasRoomFor(1)) return;
+  const style = { ...FIRST_STYLE, font: 'patrick-hand', size: label.size, colour: label.colour } as const;
+  const { pageId, scale, rotation } = calendar;
+  const draft = freshElement(
+    { kind: 'text', payload: { ...style, text: '', hugsText: false, width, height } },
+    { id: newId(), pageId, z: zAbove(pageElements()), x, y, scale, rotation },
+  );
+  beginTyping(draft, null, true);
 }
 
 export function typeText(text: string): void {

@@ -23,4 +23,5 @@ export {
   saveTyping,
   startText,
   typeText,
+  writeInDay,
 } from './editor-text';

@@ -1,9 +1,9 @@
 import type { ElementOf, PageElement, PicturePayload, ShapePayload } from '@junk-journal/records';
 import { penDowns } from '../brushes/ink-trail';
-import { boxContains, growBox, type Box, type Point } from '../geometry/box';
+import { boxCentre, boxContains, growBox, type Box, type Point } from '../geometry/box';
 import { localBox, PAGE_BOX } from '../geometry/element-box';
-import { gridCellAt } from '../geometry/grid';
-import { pageToLocal } from '../geometry/matrix';
+import { gridCellAt, gridCells } from '../geometry/grid';
+import { localToPage, pageToLocal } from '../geometry/matrix';
 import { pictureName } from '../painter/paint-options';
 import { distanceToLine, frameOf, turned } from './frame';
 
@@ -13,12 +13,19 @@ export interface Solidity {
   shapeContains(shape: ShapePayload, point: Point): boolean;
 }
 
+/** The line under a day's number: its middle on the page, and its size before the calendar's scale. */
+export interface DayRoom extends Box {
+  holds(pagePoint: Point): boolean;
+}
+
 export type Filling =
   | { kind: 'photo'; element: ElementOf<'image' | 'sticker'> }
   | { kind: 'words'; element: ElementOf<'text'> }
+  | { kind: 'day'; element: ElementOf<'shape'>; room: DayRoom }
   | { kind: 'tick'; element: ElementOf<'shape'>; cell: string };
 
 const FAINTEST_SOLID = 0.1;
+const DAY_MARGIN = 7;
 
 const ringAround = ({ x, y }: Point, radius: number): Point[] =>
   Array.from({ length: 8 }, (_, step) => turned({ x: radius, y: 0 }, step * 45)).map((arm) => ({
@@ -84,7 +91,22 @@ export function elementAt(
   );
 }
 
-/** What a tap at a page point fills in: a photo slot, a prompt or a grid's cell. */
+/** Only a locked calendar takes words, so that an unlocked one can still be picked up. */
+function dayAt(element: ElementOf<'shape'>, point: Point): Filling | undefined {
+  const { payload, locked } = element;
+  const { grid } = payload;
+  if (!locked || grid?.calendar !== 'month' || !grid.labelStyle?.corner) return undefined;
+  const tapped = gridCellAt(payload, grid, pageToLocal(element, point));
+  const cell = gridCells(payload, grid).find(({ index }) => index === tapped);
+  if (!cell) return undefined;
+  const inner = growBox(cell, -DAY_MARGIN);
+  const height = grid.labelStyle.size * 1.3;
+  const line = { x: inner.x, y: inner.y + height, width: Math.max(1, inner.width), height };
+  const holds = (pagePoint: Point) => boxContains(cell, pageToLocal(element, pagePoint));
+  return { kind: 'day', element, room: { ...line, ...localToPage(element, boxCentre(line)), holds } };
+}
+
+/** What a tap at a page point fills in: a photo slot, a prompt, a calendar's day or a grid's cell. */
 export function fillingAt(element: PageElement, point: Point): Filling | undefined {
   switch (element.kind) {
     case 'stroke':
@@ -93,7 +115,8 @@ export function fillingAt(element: PageElement, point: Point): Filling | undefin
       return element.payload.prompt ? { kind: 'words', element } : undefined;
     case 'shape': {
       const { grid, shapeType } = element.payload;
-      if (shapeType !== 'grid' || !grid?.mark) return undefined;
+      if (shapeType !== 'grid') return undefined;
+      if (!grid?.mark) return dayAt(element, point);
       const isCheckbox = grid.rows * grid.columns === 1;
       const cell = isCheckbox ? 0 : gridCellAt(element.payload, grid, pageToLocal(element, point));
       return cell === null ? undefined : { kind: 'tick', element, cell: String(cell) };

@@ -26,7 +26,7 @@ export const JOURNAL_DESIGNS: Record<string, JournalDesign> = {
     cover: ['#2f3640', '#59657a'],
     pages: [
       ...once('month-cover monthly-log habit-tracker mood-tracker'),
-      ...repeated(4, { days: 7 }, 'week-in-rows', 'weekly-dashboard'),
+      ...repeated(5, { days: 7 }, 'week-in-rows', 'weekly-dashboard'),
     ],
   },
   'first-junk-journal': {

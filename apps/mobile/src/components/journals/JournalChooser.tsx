@@ -1,7 +1,10 @@
 import type { Journal } from '@junk-journal/records';
-import { EmptyState, Notice, Sheet } from '@/components/ui';
+import { useState } from 'react';
+import { Button, EmptyState, Notice, Sheet } from '@/components/ui';
 import { useShelvedJournals } from '@/stores/journal-pages';
+import { journalFits } from '@/stores/within-limits';
 import { JournalRow } from './JournalRow';
+import { JournalSheet } from './JournalSheet';
 
 interface JournalChooserProps {
   title: string;
@@ -14,19 +17,34 @@ interface JournalChooserProps {
 
 export function JournalChooser({ title, exceptId, note, onChoose, onClose }: JournalChooserProps) {
   const journals = useShelvedJournals().filter(({ id }) => id !== exceptId);
+  const [creating, setCreating] = useState(false);
   return (
-    <Sheet title={title} onClose={onClose}>
-      {note && <Notice tone="note" message={note} />}
-      {journals.map((journal) => (
-        <JournalRow key={journal.id} journal={journal} onPress={() => onChoose(journal)} />
-      ))}
-      {journals.length === 0 && (
-        <EmptyState
-          icon="book-outline"
-          title="No other journal yet"
-          message="Make one in the Library, then come back."
-        />
-      )}
-    </Sheet>
+    <>
+      <Sheet
+        title={title}
+        onClose={onClose}
+        footer={
+          <Button
+            label="New journal"
+            icon="add"
+            variant="tinted"
+            onPress={() => setCreating(journalFits())}
+          />
+        }
+      >
+        {note && <Notice tone="note" message={note} />}
+        {journals.map((journal) => (
+          <JournalRow key={journal.id} journal={journal} onPress={() => onChoose(journal)} />
+        ))}
+        {journals.length === 0 && (
+          <EmptyState
+            icon="book-outline"
+            title="No other journal yet"
+            message="Make one, and it is listed here."
+          />
+        )}
+      </Sheet>
+      {creating && <JournalSheet onClose={() => setCreating(false)} />}
+    </>
   );
 }

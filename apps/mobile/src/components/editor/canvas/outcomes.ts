@@ -24,6 +24,7 @@ import {
   select,
   toggleSelected,
   useEditor,
+  writeInDay,
 } from '@/stores/editor';
 
 // A gesture works on the page as it found it, but saves onto the page as it is now: a sync may have come between.
@@ -53,6 +54,7 @@ export function stretching(element: PageElement | undefined, { x, y, payload }: 
 function fill(filling: Filling): void {
   const { element } = filling;
   if (filling.kind === 'words') return editText(element.id);
+  if (filling.kind === 'day') return writeInDay(filling.element, filling.room);
   select(element.locked ? [] : [element.id]);
   if (filling.kind === 'photo') return void replacePhoto(filling.element);
   const others = element.ticks.filter((cell) => cell !== filling.cell);
