@@ -307,3 +307,12 @@ test('Sticker opens stickers, also after Image has shown the papers', TAG, async
   await tapAll(page, 'Close', 'Sticker');
   await expect(page.getByRole('tab', { selected: true })).toHaveText('Stickers');
 });
+
+test('previews do not wait for the browser to be idle', TAG, async ({ account, device }) => {
+  const { page } = await openPanels({ account, device }, { contents: [heart, words('Alfama')] });
+  await page.evaluate(() => {
+    globalThis.OffscreenCanvas.prototype.convertToBlob = () => new Promise(() => {});
+  });
+  await tapAll(page, 'Layers');
+  await expect(page.getByTestId('layer-row').locator('img')).toHaveCount(2);
+});

@@ -60,11 +60,27 @@ export const rasterOf = (surface: SkSurface): Promise<Raster> => createImageBitm
 
 export const disposeOfRaster = (raster: Raster): void => raster.close();
 
+const QUALITY = 0.9;
+/** Chromium makes a blob only in idle time, and can wait a second for that: too long for each row of a list. */
+const MOST_PIXELS_AT_ONCE = 1_000_000;
+
+function encodeAtOnce(pixels: ImageData, type: string): Uint8Array {
+  const { width, height } = pixels;
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  canvas.getContext('2d', { willReadFrequently: true })?.putImageData(pixels, 0, 0);
+  const [, base64] = canvas.toDataURL(type, QUALITY).split(',');
+  if (!base64) throw new Error('The browser has no memory left for a picture');
+  const text = atob(base64);
+  return new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));
+}
+
 export async function encodeSurface(surface: SkSurface, encoding: Encoding): Promise<Uint8Array> {
   const pixels = pixelsOf(surface);
+  const type = `image/${encoding}`;
+  if (pixels.width * pixels.height <= MOST_PIXELS_AT_ONCE) return encodeAtOnce(pixels, type);
   const context = contextOf(pixels);
   context.putImageData(pixels, 0, 0);
-  const blob = await context.canvas.convertToBlob({ type: `image/${encoding}`, quality: 0.9 });
+  const blob = await context.canvas.convertToBlob({ type, quality: QUALITY });
   return new Uint8Array(await blob.arrayBuffer());
 }
 
