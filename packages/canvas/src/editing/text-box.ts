@@ -41,7 +41,7 @@ export function freeSpotForText(elements: readonly PageElement[], inView: Box, h
   const clearOf = (taken: readonly Box[]) =>
     middles.find((middle) => {
       const line = { x: wanted.x - CLEAR_WIDTH / 2, y: middle - height / 2, width: CLEAR_WIDTH, height };
-      const isInView = line.y >= inView.y && line.y + height <= inView.y + inView.height;
+      const isInView = Math.abs(middle - wanted.y) + height <= inView.height / 2;
       return isInView && !taken.some((box) => overlapOfBoxes(box, line));
     });
   const y = clearOf([...texts, ...pictures]) ?? clearOf(texts) ?? wanted.y;
