@@ -22,6 +22,9 @@ export function shownHolderIds({ snapshot: { tables } }: DeviceStore): string[] 
 
 export const shownMarks = (store: DeviceStore): Promise<Set<string>> => marksIn(store, shownHolderIds(store));
 
+/** Whether an action was on the element itself, or on the page or journal around it. */
+type Reach = 'itself' | 'holder';
+
 /** What one account's user has made and has knowingly taken away. It knows nothing of how sync works. */
 export class Ledger {
   readonly made = new Set<string>();
@@ -29,14 +32,17 @@ export class Ledger {
   private readonly removers = new Map<string, Set<string>>();
   private readonly forgiven = new Set<string>();
 
-  /** Bringing something back cancels this device's own removal, and no other's. */
-  add(mark: string, device: string): void {
+  /**
+   * Bringing something back cancels this device's own removal, and no other's. Restoring a page or a journal does
+   * not ask for what the user replaced or deleted inside it.
+   */
+  add(mark: string, device: string, reach: Reach): void {
     this.made.add(mark);
-    this.removers.get(mark)?.delete(device);
+    for (const undone of [reach, 'holder']) this.removers.get(mark)?.delete(`${device} ${undone}`);
   }
 
-  remove(mark: string, device: string): void {
-    this.removers.set(mark, (this.removers.get(mark) ?? new Set<string>()).add(device));
+  remove(mark: string, device: string, reach: Reach): void {
+    this.removers.set(mark, (this.removers.get(mark) ?? new Set<string>()).add(`${device} ${reach}`));
   }
 
   /** For work that the device said it could not save, and then crashed with. */

@@ -48,8 +48,10 @@ export async function act(phone: Phone, world: World): Promise<void> {
   const shown = [...new Set([...appeared, ...elementMarks(action, 'after')])].filter(
     (mark) => mark !== 'A prompt',
   );
-  for (const mark of removed) account.ledger.remove(mark, phone.name);
-  for (const mark of shown) account.ledger.add(mark, phone.name);
+  const edited = [...elementMarks(action, 'before'), ...elementMarks(action, 'after')];
+  const reachOf = (mark: string) => (edited.includes(mark) ? 'itself' : 'holder');
+  for (const mark of removed) account.ledger.remove(mark, phone.name, reachOf(mark));
+  for (const mark of shown) account.ledger.add(mark, phone.name, reachOf(mark));
   if (name !== 'openDay' && (!undone || world.dice.chance(0.5))) undoSteps.push({ action, shown });
 
   const isSaved = !store.snapshot.saveFailure;
