@@ -24,7 +24,7 @@ import { disposeOfRaster, encodeSurface, rasterOf, type Encoding, type Raster } 
 /** Painting gives way to touches and scrolling this often, unless it is urgent. */
 const SLICE_MS = 6;
 const URGENT_SLICE_MS = 60;
-const PICTURES_DECODED_AHEAD = 4;
+const PICTURES_DECODED_AHEAD = 12;
 
 export interface FlattenRequest {
   elements: readonly PageElement[];

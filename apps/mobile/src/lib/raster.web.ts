@@ -3,7 +3,6 @@ import {
   boxAround,
   boxCorners,
   withMatrix,
-  coverScale,
   invertMatrix,
   overlapOfBoxes,
   SK,
@@ -16,6 +15,9 @@ import {
 } from '@junk-journal/canvas';
 import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
 import type { Canvas as KitCanvas } from 'canvaskit-wasm';
+import { transfer } from 'comlink';
+import { blobOf, contextOf, convertAlpha } from './browser-pixels';
+import { nextCodec } from './codecs.web';
 import type { Encoding } from './raster';
 
 // The browser decodes, resamples and encodes pictures many times faster than Skia's WebAssembly does.
@@ -29,59 +31,38 @@ const skiaFormat = ({ width, height }: Size) => ({
   alphaType: SK.premultiplied,
 });
 
-const blobOf = (bytes: Uint8Array, type?: string) => new Blob([bytes as Uint8Array<ArrayBuffer>], { type });
-
-function contextOf({ width, height }: Size): OffscreenCanvasRenderingContext2D {
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('The browser has no memory left for a picture');
-  return context;
-}
-
-/** Skia's colours are multiplied by their alpha and the browser's are not. Most pixels are the same in both. */
-function convertAlpha(pixels: Uint8ClampedArray, to: 'skia' | 'browser'): void {
-  for (let at = 0; at < pixels.length; at += 4) {
-    const alpha = pixels[at + 3] ?? 0;
-    if (alpha === 0 || alpha === 255) continue;
-    const factor = to === 'skia' ? alpha / 255 : 255 / alpha;
-    for (let channel = at; channel < at + 3; channel++) pixels[channel] = (pixels[channel] ?? 0) * factor;
-  }
-}
-
-export function pixelsOf(surface: SkSurface): ImageData {
+function skiaPixelsOf(surface: SkSurface): ImageData {
   const size = { width: surface.width(), height: surface.height() };
   const read = surface.getCanvas().readPixels(0, 0, skiaFormat(size));
   if (!read) throw new Error('The painted picture could not be read');
-  const pixels = new Uint8ClampedArray(read.buffer as ArrayBuffer);
-  convertAlpha(pixels, 'browser');
-  return new ImageData(pixels, size.width, size.height);
+  return new ImageData(new Uint8ClampedArray(read.buffer as ArrayBuffer), size.width, size.height);
+}
+
+export function pixelsOf(surface: SkSurface): ImageData {
+  const pixels = skiaPixelsOf(surface);
+  convertAlpha(pixels.data, 'browser');
+  return pixels;
 }
 
 export const rasterOf = (surface: SkSurface): Promise<Raster> => createImageBitmap(pixelsOf(surface));
 
 export const disposeOfRaster = (raster: Raster): void => raster.close();
 
-const QUALITY = 0.9;
-/** Chromium makes a blob only in idle time, and can wait a second for that: too long for each row of a list. */
-const MOST_PIXELS_AT_ONCE = 1_000_000;
-
-function encodeAtOnce(pixels: ImageData, type: string): Uint8Array {
-  const { width, height } = pixels;
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  canvas.getContext('2d', { willReadFrequently: true })?.putImageData(pixels, 0, 0);
-  const [, base64] = canvas.toDataURL(type, QUALITY).split(',');
-  if (!base64) throw new Error('The browser has no memory left for a picture');
-  const text = atob(base64);
-  return new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));
+export async function encodeSurface(surface: SkSurface, encoding: Encoding): Promise<Uint8Array> {
+  const pixels = skiaPixelsOf(surface);
+  return new Uint8Array(await nextCodec().encode(transfer(pixels, [pixels.data.buffer]), encoding));
 }
 
-export async function encodeSurface(surface: SkSurface, encoding: Encoding): Promise<Uint8Array> {
-  const pixels = pixelsOf(surface);
-  const type = `image/${encoding}`;
-  if (pixels.width * pixels.height <= MOST_PIXELS_AT_ONCE) return encodeAtOnce(pixels, type);
-  const context = contextOf(pixels);
-  context.putImageData(pixels, 0, 0);
-  const blob = await context.canvas.convertToBlob({ type, quality: QUALITY });
-  return new Uint8Array(await blob.arrayBuffer());
+const SCRATCH_SIZE = { width: 1024, height: 1024 };
+let scratch: OffscreenCanvasRenderingContext2D | undefined;
+
+/** Clear at its top left. A new canvas costs more than drawing a sticker does, so small patches share one. */
+function contextFor(patch: Size): OffscreenCanvasRenderingContext2D {
+  if (patch.width > SCRATCH_SIZE.width || patch.height > SCRATCH_SIZE.height) return contextOf(patch);
+  scratch ??= contextOf(SCRATCH_SIZE);
+  scratch.resetTransform();
+  scratch.clearRect(0, 0, patch.width, patch.height);
+  return scratch;
 }
 
 /** Has the browser turn and scale the picture, so that Skia only has to lay it down pixel for pixel. */
@@ -104,7 +85,7 @@ function drawBitmap(
   const patch = overlapOfBoxes(covered, { x: left, y: top, width: right - left, height: bottom - top });
   if (!patch) return;
 
-  const context = contextOf(patch);
+  const context = contextFor(patch);
   context.setTransform(a, b, c, d, e - patch.x, f - patch.y);
   context.transform(...placement);
   context.drawImage(
@@ -133,14 +114,10 @@ function drawBitmap(
 }
 
 export async function decodePicture(skia: SkiaApi, bytes: Uint8Array, size: Size): Promise<DecodedPicture> {
-  const full = await createImageBitmap(blobOf(bytes));
-  const scale = coverScale(full, size);
-  const [width, height] = [Math.ceil(full.width * scale), Math.ceil(full.height * scale)];
-  const shrinking = { resizeWidth: width, resizeHeight: height, resizeQuality: 'medium' } as const;
-  const bitmap = await createImageBitmap(full, shrinking).finally(() => full.close());
+  const bitmap = await nextCodec().decode(bytes, size);
   return {
-    width,
-    height,
+    width: bitmap.width,
+    height: bitmap.height,
     draw: (canvas, ...where) => drawBitmap(skia, canvas, bitmap, ...where),
     dispose: () => bitmap.close(),
   };

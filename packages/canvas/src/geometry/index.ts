@@ -8,3 +8,4 @@ export * from './shapes';
 export * from './picture-fit';
 export { chance } from './noise';
 export * from './scatter';
+export * from './cover-scale';

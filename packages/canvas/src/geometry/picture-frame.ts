@@ -107,7 +107,3 @@ export function imageSizeNeeded({ width, height, crop = WHOLE }: PicturePayload,
     height: (height * scale) / Math.max(crop.height, 0.001),
   };
 }
-
-/** How far an image can shrink and still cover `size`. It is never enlarged. */
-export const coverScale = (image: Size, size: Size): number =>
-  Math.min(1, Math.max(size.width / image.width, size.height / image.height));

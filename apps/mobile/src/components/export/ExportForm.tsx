@@ -1,7 +1,7 @@
 import type { Page } from '@junk-journal/records';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PageThumbnail } from '@/components/page-view';
+import { holdPreviews, PageThumbnail } from '@/components/page-view';
 import { Button, notifyError, Segments, Text } from '@/components/ui';
 import { reportError } from '@/lib/crash-reports';
 import { messageOf } from '@/lib/message-of';
@@ -39,6 +39,7 @@ export function ExportForm({ pages, onDone }: ExportFormProps) {
 
   async function share() {
     setBusy(true);
+    const releasePreviews = holdPreviews();
     try {
       const bytes = await takeExport();
       if (!bytes) return;
@@ -48,6 +49,7 @@ export function ExportForm({ pages, onDone }: ExportFormProps) {
       reportError(error);
       notifyError(`Export failed. ${messageOf(error)}`);
     } finally {
+      releasePreviews();
       setBusy(false);
     }
   }

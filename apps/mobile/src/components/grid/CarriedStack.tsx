@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { PageThumbnail } from '@/components/page-view';
 import { Text } from '@/components/ui';
+import { ownLayer } from '@/lib/own-layer';
 import { duration, onPaper, radius, shadow, space } from '@/theme';
 import type { Carry } from './drop-index';
 
@@ -76,7 +77,7 @@ export const CarriedStack = memo(function CarriedStack({
 });
 
 const styles = StyleSheet.create({
-  stack: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  stack: { ...ownLayer, position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   top: { flexDirection: 'row', borderRadius: radius.page, boxShadow: shadow.lifted },
   page: { borderRadius: radius.page },
   fanned: { position: 'absolute', borderRadius: radius.page, boxShadow: shadow.paper },

@@ -12,6 +12,7 @@ import { MarkedThumbnail } from '@/components/journal/MarkedThumbnail';
 import { usePageMarks } from '@/components/journal/use-page-marks';
 import { Text, Touchable } from '@/components/ui';
 import { formatDate } from '@/lib/locale';
+import { ownLayer } from '@/lib/own-layer';
 import { useToday } from '@/stores/today';
 import { duration, radius, shadow, space } from '@/theme';
 import { withoutDragging, type CellAction } from './cell-actions';
@@ -90,7 +91,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
 });
 
 const styles = StyleSheet.create({
-  cell: { position: 'absolute', top: 0, left: 0 },
+  cell: { ...ownLayer, position: 'absolute', top: 0, left: 0 },
   // A browser ties a touch to the very element that it began on, so that must be one that stays mounted.
   content: { gap: space.xs, pointerEvents: 'none' },
   carried: { opacity: 0.3 },

@@ -39,9 +39,12 @@ export function LiveInk({ ref, brush, region: asked, viewScale, pixelScale }: Li
   const region = snapToPixels(asked, pixelScale);
   const pixels = (units: number) => Math.round(units * pixelScale);
 
+  const isUsed = useRef(false);
+
   function repaint(area: Box | null) {
+    isUsed.current ||= area !== null;
     const patch = area && overlapOfBoxes(snapToPixels(area, pixelScale), region);
-    const context = view.current?.getContext('2d');
+    const context = patch && view.current?.getContext('2d');
     if (!patch || !painter || !context) return;
     const [left, top] = [pixels(patch.x - region.x), pixels(patch.y - region.y)];
     const touching = ink.within(patch);
@@ -58,7 +61,8 @@ export function LiveInk({ ref, brush, region: asked, viewScale, pixelScale }: Li
   const paintedFor = useRef('');
   useLayoutEffect(() => {
     const shown = [Boolean(painter), region.x, region.y, region.width, region.height, pixelScale].join();
-    if (shown !== paintedFor.current) repaint(region);
+    // A canvas takes no memory until it is first drawn on.
+    if (shown !== paintedFor.current && isUsed.current) repaint(region);
     paintedFor.current = shown;
   });
 

@@ -1,6 +1,7 @@
 import { PAGE_BOX, toScreen, type Box, type PageView } from '@junk-journal/canvas';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { ownLayer } from '@/lib/own-layer';
 import { onPaper } from '@/theme';
 import type { Live } from './live';
 
@@ -43,6 +44,6 @@ export function GuideLines({ live: { guides, box, view } }: GuideLinesProps) {
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   mark: { position: 'absolute', left: 0, top: 0 },
-  line: { backgroundColor: onPaper.accent, opacity: 0.7 },
+  line: { ...ownLayer, backgroundColor: onPaper.accent, opacity: 0.7 },
   box: { borderWidth: 1, borderColor: onPaper.primary, backgroundColor: `${onPaper.primary}1f` },
 });

@@ -1,6 +1,7 @@
 import { memo, useMemo } from 'react';
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { FlatLayer } from '@/components/page-view';
+import { ownLayer } from '@/lib/own-layer';
 import { anchorOf, layerMotion } from './layer-motion';
 import type { Live } from './live';
 import type { Layer } from './scene-painter';
@@ -18,5 +19,5 @@ export const MovingLayer = memo(function MovingLayer({ layer, viewScale, placeme
     const shift = [{ translateX: x * viewScale }, { translateY: y * viewScale }];
     return { transform: [...shift, { rotate: `${radians}rad` }, { scaleX }, { scaleY }] };
   });
-  return <FlatLayer layer={layer.flat} viewScale={viewScale} style={motion} />;
+  return <FlatLayer layer={layer.flat} viewScale={viewScale} style={[layer.lifted && ownLayer, motion]} />;
 });

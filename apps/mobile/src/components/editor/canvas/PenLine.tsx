@@ -11,13 +11,18 @@ interface PenLineProps {
 }
 
 const NO_LINE = 'M0 0';
+/** Sealed pieces are dealt out to several paths, a stretch at a time, so that each stays short and quick to change. */
+const BODIES = Array.from({ length: 12 }, (_, body) => body);
+const PIECES_PER_STRETCH = 8;
+
+const bodyOf = (piece: number) => Math.floor(piece / PIECES_PER_STRETCH) % BODIES.length;
 
 /** The plain line being drawn. Only its tail changes with each point, so a long one costs no more than a short one. */
 export function PenLine({ ref }: PenLineProps) {
   const { opacity, ...look } = plainInkLook(useEditor((editor) => editor.brush));
   const page = useRef<G<object>>(null);
   const line = useRef<G<object>>(null);
-  const body = useRef<Path>(null);
+  const bodies = useRef<(Path | null)[]>([]);
   const tail = useRef<Path>(null);
   const shown = useRef<{ trail: InkTrail | null; sealed: number }>({ trail: null, sealed: 0 });
 
@@ -30,8 +35,14 @@ export function PenLine({ ref }: PenLineProps) {
       }
       const pieces = trail?.pieces() ?? [];
       const sealed = pieces.slice(0, -1);
-      if (sealed.length !== shown.current.sealed)
-        setSvgProps(body.current, { d: plainInkPath(sealed) || NO_LINE });
+      const firstNew = trail === shown.current.trail ? shown.current.sealed : 0;
+      const changed = new Set<number>();
+      for (let at = firstNew; at < Math.max(sealed.length, shown.current.sealed); at++)
+        changed.add(bodyOf(at));
+      for (const body of changed) {
+        const d = plainInkPath(sealed.filter((_, at) => bodyOf(at) === body)) || NO_LINE;
+        setSvgProps(bodies.current[body] ?? null, { d });
+      }
       setSvgProps(tail.current, { d: plainInkPath(pieces.slice(-1)) || NO_LINE });
       shown.current = { trail, sealed: sealed.length };
     },
@@ -48,7 +59,9 @@ export function PenLine({ ref }: PenLineProps) {
         <G ref={page}>
           <G clipPath="url(#page-edge)">
             <G ref={line} opacity={opacity}>
-              <Path ref={body} d={NO_LINE} {...look} />
+              {BODIES.map((body) => (
+                <Path key={body} ref={(path) => void (bodies.current[body] = path)} d={NO_LINE} {...look} />
+              ))}
               <Path ref={tail} d={NO_LINE} {...look} />
             </G>
           </G>

@@ -11,6 +11,7 @@ import {
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { ownLayer } from '@/lib/own-layer';
 import { onPaper, radius, shadow } from '@/theme';
 import type { Live } from './live';
 
@@ -94,7 +95,7 @@ export function SelectionFrame({ live: { frame, frameLook, view, guides }, canva
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  frame: { ...ownLayer, position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
   outline: { position: 'absolute', inset: -0.75, borderWidth: 1.5, borderRadius: 3 },
   level: {
     position: 'absolute',
