@@ -5,6 +5,8 @@ import { SessionGate } from '@/components/shell/SessionGate';
 import { SignedInServices } from '@/components/shell/SignedInServices';
 import { keepAppForOffline } from '@/lib/offline-shell';
 import { useSession } from '@/stores/session';
+// A route's code is otherwise run at the first tap on it, and the editor is what nearly every launch is for.
+import './page/[id]';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 

@@ -9,6 +9,8 @@ const EVENTS = ['pointerdown', 'pointermove', 'pointerup'] as const;
  * stroke would count as a fling, and the next tap anywhere would be spent on stopping it.
  */
 const KEPT_FROM_BROWSER = ['mousedown', 'contextmenu', 'touchmove'];
+/** React and its responder would examine every move, and nothing of theirs here takes one. */
+const KEPT_FROM_REACT = ['touchmove', 'pointermove'];
 
 function kindOf({ pointerType, width, height }: PointerEvent): PointerDetails['kind'] {
   if (pointerType === 'pen' || pointerType === 'mouse') return pointerType;
@@ -35,6 +37,9 @@ export function createPointerReader(): PointerReader {
           passive: false,
           signal: removed.signal,
         });
+      }
+      for (const name of KEPT_FROM_REACT) {
+        node.addEventListener(name, (event) => event.stopPropagation(), { signal: removed.signal });
       }
       node.addEventListener('pointerdown', leaveSlider, { signal: removed.signal });
       return () => removed.abort();

@@ -1,8 +1,9 @@
 import type { Size } from '@junk-journal/canvas';
 import type { Page } from '@junk-journal/records';
-import { useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { NewDayOffer } from '@/components/daily/NewDayOffer';
+import { readSizeNow } from '@/lib/size-now';
 import { CanvasSurface } from './CanvasSurface';
 
 interface PageCanvasProps {
@@ -11,14 +12,22 @@ interface PageCanvasProps {
 
 export function PageCanvas({ page }: PageCanvasProps) {
   const [size, setSize] = useState<Size>();
+  const desk = useRef<View>(null);
 
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function resize({ width, height }: Size) {
     // A browser gives no size to a screen that lies under another.
-    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+    if (width > 0 && height > 0)
+      setSize((known) => (known?.width === width && known.height === height ? known : { width, height }));
   }
+  useLayoutEffect(() => void (desk.current && readSizeNow(desk.current, resize)), []);
 
   return (
-    <View testID="page-desk" style={styles.desk} onLayout={measure}>
+    <View
+      ref={desk}
+      testID="page-desk"
+      style={styles.desk}
+      onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
+    >
       {size && <CanvasSurface key={page.id} page={page} size={size} />}
       <NewDayOffer pageId={page.id} />
     </View>
