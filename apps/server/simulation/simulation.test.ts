@@ -52,7 +52,10 @@ describe('three devices in a storm', { timeout: 600_000 }, () => {
   });
 
   it('apply a change twice without receipts', async () => {
-    vi.spyOn(RowSet.prototype, 'loadReceipts').mockResolvedValue();
+    const { load } = RowSet.prototype;
+    vi.spyOn(RowSet.prototype, 'load').mockImplementation(function (ids) {
+      return load.call(this, ids);
+    });
     expect(await someRunShows('twice')).toBe(true);
   });
 });

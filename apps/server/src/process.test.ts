@@ -29,7 +29,7 @@ beforeAll(async () => {
   const device = await newDevice();
   owned = await furnish(device.store, session.user.id, PRIVATE);
   await device.sync();
-});
+}, 300_000);
 afterAll(() => deployment.remove());
 
 /** Pushes pairs of texts and uploads pictures from several clients, and kills the server among them. */

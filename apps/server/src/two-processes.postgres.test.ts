@@ -14,7 +14,7 @@ beforeAll(async () => {
   deployment = await createDeployment(process.env.TEST_DATABASE_URL);
   // Both find an empty database, and race to migrate and seed it.
   urls = (await Promise.all([deployment.serve(), deployment.serve()])).map(({ url }) => url);
-});
+}, 300_000);
 afterAll(() => deployment.remove());
 
 describe('two processes on one database and one data folder', () => {

@@ -34,9 +34,12 @@ export async function mergeChanges(
   changes: readonly PendingChange[],
 ): Promise<PushReply> {
   const rows = new RowSet(tx, user);
-  await rows.loadReceipts(changes.map(({ id }) => id));
+  const targetIds = changes.flatMap(({ entityId, pageId }) => (pageId ? [entityId, pageId] : [entityId]));
+  await rows.load(
+    targetIds,
+    changes.map(({ id }) => id),
+  );
   const fresh = changes.filter(({ id }) => !rows.hasReceipt(id));
-  await rows.load(fresh.flatMap(({ entityId, pageId }) => (pageId ? [entityId, pageId] : [entityId])));
 
   const refused: PushReply['refused'] = [];
   const keptBothOn = new Set<string>();

@@ -3,7 +3,7 @@ import { mediaKeyOf, type Provenance } from '@junk-journal/rules';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { syncedRows, type UserRow } from '../../db/schema';
-import { OUTLINE, selectReceipts, selectRows, writeRows } from './row-statements';
+import { OUTLINE, selectRows, writeRows } from './row-statements';
 
 export interface Row<Kept extends SyncedRecord = SyncedRecord> {
   id: string;
@@ -15,6 +15,8 @@ export interface Row<Kept extends SyncedRecord = SyncedRecord> {
 }
 
 export type Outline = Omit<Row, 'record'>;
+
+type Receipt = { id: string; entity: null };
 
 export const isLive = ({ provenance }: Outline): boolean => !provenance.removal;
 
@@ -43,12 +45,20 @@ export class RowSet {
     return this.cursor + 1;
   }
 
-  /** Reads the rows, and their parents where those are deleted. A live journal can be large, and is left alone. */
-  async load(ids: Iterable<string>): Promise<void> {
+  /**
+   * Reads the rows, their parents where those are deleted, and the receipts of `changeIds`. A live journal can be
+   * large, and is left alone.
+   */
+  async load(ids: Iterable<string>, changeIds: string[] = []): Promise<void> {
     const wanted = [...new Set(ids)].filter((each) => !this.known.has(each));
-    if (wanted.length === 0) return;
-    const found = (await selectRows(this.tx, { ownerId: this.user.id, ids: wanted })) as Row[];
-    for (const row of found) if (!this.known.has(row.id)) this.known.set(row.id, row);
+    if (wanted.length + changeIds.length === 0) return;
+    const found = (await selectRows(this.tx, { ownerId: this.user.id, ids: wanted, changeIds })) as (
+      Row | Receipt
+    )[];
+    for (const row of found) {
+      if (row.entity === null) this.receipted.add(row.id);
+      else if (!this.known.has(row.id)) this.known.set(row.id, row);
+    }
     for (const each of wanted) this.known.set(each, this.known.get(each));
   }
 
@@ -85,11 +95,6 @@ export class RowSet {
   save(row: Row): void {
     this.known.set(row.id, row);
     this.unwrittenSeqs.set(row.id, ++this.cursor);
-  }
-
-  async loadReceipts(changeIds: string[]): Promise<void> {
-    const found = await selectReceipts(this.tx, { ownerId: this.user.id, changeIds });
-    for (const { changeId } of found) this.receipted.add(changeId);
   }
 
   hasReceipt(changeId: string): boolean {

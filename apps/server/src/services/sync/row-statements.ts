@@ -15,7 +15,7 @@ const list = (name: string, type: 'uuid' | 'text' | 'bigint' | 'boolean') =>
 const rowWith = (rowId: SQL) =>
   sql`lateral (select * from ${syncedRows} where owner_id = ${owner} and id = ${rowId} limit 1) as stored`;
 
-/** The rows with these ids, and their parents where those are deleted. */
+/** The rows with these ids, and their parents where those are deleted; then, as bare ids, the changes' receipts. */
 export const selectRows = statement(
   'select_rows',
   sql`
@@ -24,16 +24,11 @@ export const selectRows = statement(
     union all
     select id, entity, stored.parent_id, date, provenance, record
     from (select distinct parent_id from found) as child, ${rowWith(sql`child.parent_id`)}
-    where binned_at is not null`,
-  { ...OUTLINE, record },
-);
-
-export const selectReceipts = statement<{ changeId: string }>(
-  'select_receipts',
-  sql`
-    select change_id from unnest(${list('changeIds', 'uuid')}) as wanted(id),
+    where binned_at is not null
+    union all
+    select change_id, null, null, null, null, null from unnest(${list('changeIds', 'uuid')}) as wanted(id),
       lateral (select change_id from ${receipts} where owner_id = ${owner} and change_id = wanted.id limit 1) as kept`,
-  { changeId: receipts.changeId },
+  { ...OUTLINE, record },
 );
 
 /** Writes rows, receipts and the account's counter. */
