@@ -7,7 +7,7 @@ interface LabelledProps {
 
 export function Labelled({ label, children }: LabelledProps) {
   return (
-    <label className="flex grow flex-col gap-1 text-sm font-semibold">
+    <label className="flex min-w-0 grow flex-col gap-1 text-sm font-semibold">
       {label}
       {children}
     </label>

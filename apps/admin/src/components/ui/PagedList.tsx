@@ -16,14 +16,14 @@ export function PagedList<Item extends { id: string }>({ paged, empty, children 
   if (data.total === 0) return <p className="text-soft">{empty}</p>;
   return (
     <>
-      <ul className="grid grid-cols-[repeat(auto-fill,minmax(16rem,1fr))] gap-3">
+      <ul className="grid grid-cols-[repeat(auto-fill,minmax(min(16rem,100%),1fr))] gap-3">
         {data.items.map((item) => (
           <li key={item.id} className="card flex flex-col gap-2 wrap-anywhere">
             {children(item)}
           </li>
         ))}
       </ul>
-      <div className="flex items-center justify-center gap-3 text-sm text-soft tabular-nums">
+      <div className="flex flex-wrap items-center justify-center gap-3 text-sm text-soft tabular-nums">
         <Button disabled={offset === 0} onClick={() => goTo(offset - limit)}>
           Previous
         </Button>

@@ -26,7 +26,7 @@ export function RevisionForm({ name, published, saving, onSave, children }: Revi
     >
       {children}
       <Failure error={error} />
-      <div className="flex gap-2">
+      <div className="flex flex-wrap gap-2">
         <Button type="submit" disabled={isPending}>
           {isSuccess ? 'Saved' : 'Save'}
         </Button>
