@@ -1,5 +1,5 @@
 import { wrap, type Remote } from 'comlink';
-import type { Codec } from './codec-worker';
+import type { Codec } from './codec-worker.web';
 
 // On the main thread, a browser shrinks pictures in one long stall, and encodes them only in its idle moments.
 
@@ -8,7 +8,7 @@ const WORKERS = 2;
 const codecs: Remote<Codec>[] = [];
 
 function startCodec(): Promise<Remote<Codec>> {
-  const worker = new Worker(new URL('./codec-worker', window.location.href));
+  const worker = new Worker(new URL('./codec-worker.web', window.location.href));
   const codec = wrap<Codec>(worker);
   return new Promise((resolve, reject) => {
     worker.onerror = () => reject(new Error('The picture worker did not load'));

@@ -16,7 +16,7 @@ import {
 import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
 import type { Canvas as KitCanvas } from 'canvaskit-wasm';
 import { transfer } from 'comlink';
-import { blobOf, contextOf, convertAlpha } from './browser-pixels';
+import { blobOf, contextOf, convertAlpha } from './pixels.web';
 import { nextCodec } from './codecs.web';
 import type { Encoding } from './raster';
 

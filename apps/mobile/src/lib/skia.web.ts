@@ -2,7 +2,7 @@ import { makeSurfacesPremultiplied, type SkiaApi } from '@junk-journal/canvas';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import startCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitFile from 'canvaskit-wasm/bin/full/canvaskit.wasm';
-import { blobOf } from './browser-pixels';
+import { blobOf } from './pixels.web';
 import { readBundledFile } from './bundled-file';
 import { startCodecs } from './codecs.web';
 

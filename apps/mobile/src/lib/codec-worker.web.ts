@@ -1,10 +1,10 @@
 import type { Size } from '@junk-journal/canvas';
 import { coverScale } from '@junk-journal/canvas/cover-scale';
 import { expose, transfer } from 'comlink';
-import { blobOf, contextOf, convertAlpha } from './browser-pixels';
+import { blobOf, contextOf, convertAlpha } from './pixels.web';
 import type { Encoding } from './raster';
 
-// A browser's worker. It is a bundle of its own, so it imports as little as it can.
+// A worker is a bundle of its own, so it imports as little as it can.
 
 const codec = {
   /** No larger than it takes to cover `size`. */
