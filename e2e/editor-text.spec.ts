@@ -297,3 +297,32 @@ test('a new text can be read on dark paper', { tag }, async ({ account, device }
   await entry(page).fill('Night walk');
   await saved().toMatchObject([{ payload: { text: 'Night walk', colour: '#fdfaf3' } }]);
 });
+
+test(
+  'a reload keeps the last words typed, and the page does not look blank meanwhile',
+  { tag },
+  async ({ account, device }) => {
+    const { page, saved } = await openWith({ account, device }, []);
+    // The save that follows typing never comes, as if the reload had beaten it.
+    await page.evaluate(() => {
+      const schedule = globalThis.setTimeout;
+      globalThis.setTimeout = (run, delay, ...rest) =>
+        schedule(run, delay === 700 ? 600_000 : delay, ...rest);
+    });
+    await button(page, 'Text').tap();
+    await entry(page).fill('Mid-sentence');
+    await page.route(page.url(), async (route) => {
+      await saved().toMatchObject([saying('Mid-sentence')]);
+      await route.continue();
+    });
+    const opening = page.getByRole('progressbar', { name: 'Opening the page' });
+    let letPainterLoad;
+    const seen = new Promise((resolve) => (letPainterLoad = resolve));
+    await page.route('**/*.wasm', (route) => seen.then(() => route.continue()));
+    await page.reload();
+    await expect(opening).toBeVisible();
+    letPainterLoad();
+    await editorReady(page);
+    await expect(opening).toBeHidden();
+  },
+);

@@ -41,6 +41,7 @@ export function watchDesktopInput(view: RefObject<View | null>, input: DesktopIn
 
   document.addEventListener('keydown', onKey, { signal });
   document.addEventListener('paste', onPaste, { signal });
+  window.addEventListener('beforeunload', () => input.onUnload(), { signal });
   node.addEventListener('wheel', onWheel, { signal, passive: false });
   return () => removed.abort();
 }

@@ -55,6 +55,7 @@ export function CanvasSurface({ page, size }: CanvasSurfaceProps) {
       watchDesktopInput(surface, {
         shortcuts: shortcutsFor(display),
         onPaste: paste,
+        onUnload: saveTyping,
         onWheel: (at, shift, factor) => display.nudgeView(at, shift, factor),
         isInFront: () => isFocused && !driver.isBusy && useOverlays.getState().shown.size === 0,
       }),

@@ -1,11 +1,11 @@
 import { PAGE_BOX } from '@junk-journal/canvas';
 import type { Page } from '@junk-journal/records';
 import { useLayoutEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Paper } from '@/components/page-view';
 import { paperOf, useEditor } from '@/stores/editor';
-import { shadow } from '@/theme';
+import { onPaper, shadow } from '@/theme';
 import type { CanvasDisplay } from './canvas-display';
 import { LayerStack } from './LayerStack';
 import { PageSpace } from './PageSpace';
@@ -31,6 +31,13 @@ export function PageSheet({ page, display: { live, scene: painter, traces }, res
     <>
       <PageSpace testID="page-canvas" view={live.view} viewScale={restingScale} style={styles.sheet}>
         <Paper background={background} width={width} />
+        {!scene && page.elementCount > 0 && (
+          <ActivityIndicator
+            aria-label="Opening the page"
+            color={onPaper.primary}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         <StoredPicture pageId={page.id} width={width} />
       </PageSpace>
       {scene && <LayerStack ref={stack} scene={scene} background={background} brush={brush} live={live} />}
