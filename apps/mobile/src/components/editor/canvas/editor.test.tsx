@@ -6,12 +6,11 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { randomUUID } from 'node:crypto';
 import { GestureHandlerRootView, PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { isSharedValue } from 'react-native-reanimated';
-import { isWorkletFunction } from 'react-native-worklets';
 import { pageElements, setBrush, setTool, startText, undo } from '@/stores/editor';
+import { handed, workletFaults } from '@/testing/worklets';
 import PageEditor from '../../../../app/page/[id]';
 
-const mockDevice = { worklets: new Set(), forJavaScript: new Set(), isBusy: false };
+const mockDevice = { isBusy: false };
 
 jest.mock('@shopify/react-native-skia', () => require('@/testing/phone-skia'));
 jest.mock('expo-asset', () => ({}));
@@ -49,24 +48,10 @@ jest.mock('@/stores/account', () => ({
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   scheduleOnRN(task, ...parts) {
-    mockDevice.forJavaScript.add(task);
     if (!mockDevice.isBusy) task(...parts);
   },
 }));
-jest.mock('react-native-reanimated', () => {
-  const actual = jest.requireActual('react-native-reanimated');
-  const noting =
-    (hook) =>
-    (...parts) => {
-      parts.filter((part) => typeof part === 'function').forEach((part) => mockDevice.worklets.add(part));
-      return actual[hook](...parts);
-    };
-  const hooks = ['useAnimatedStyle', 'useDerivedValue', 'useAnimatedReaction'].map((hook) => [
-    hook,
-    noting(hook),
-  ]);
-  return { __esModule: true, ...actual, ...Object.fromEntries(hooks) };
-});
+jest.mock('react-native-reanimated', () => require('@/testing/worklets').watchedReanimated());
 
 const SIZE = { width: 390, height: 660 };
 const PATIENTLY = { timeout: 30_000 };
@@ -93,20 +78,6 @@ function touch(handler, x, y, pointerType = PointerType.TOUCH, resting = []) {
   };
   return act(async () =>
     getByGestureTestId('canvas-touches').handlers[handler](event, { activate() {}, end() {} }),
-  );
-}
-
-/** The names of what a worklet captures, however deeply, that the UI thread could not use. */
-function unusableIn(value, name, seen = new Set()) {
-  if (value === undefined) return [name];
-  if (Object(value) !== value || seen.has(value) || isSharedValue(value)) return [];
-  seen.add(value);
-  if (mockDevice.forJavaScript.has(value) || name.endsWith('scheduleOnRN')) return [];
-  const isCopied =
-    isWorkletFunction(value) || Array.isArray(value) || Object.getPrototypeOf(value) === Object.prototype;
-  if (!isCopied) return [name];
-  return Object.entries(value.__closure ?? value).flatMap(([key, part]) =>
-    unusableIn(part, `${name}.${key}`, seen),
   );
 }
 
@@ -245,9 +216,9 @@ it('hands the UI thread nothing that it cannot run', async () => {
   const callbacks = ['canvas-touches', 'stylus-pressure']
     .flatMap((id) => Object.values(getByGestureTestId(id).handlers))
     .filter((handler) => typeof handler === 'function');
-  const worklets = [...callbacks, ...mockDevice.worklets];
+  const worklets = [...callbacks, ...handed];
   expect(worklets.length).toBeGreaterThan(20);
-  expect(worklets.flatMap((worklet) => unusableIn(worklet, worklet.name))).toEqual([]);
+  expect(workletFaults(worklets)).toEqual([]);
 });
 
 it('stores a picture of the page that is left, and opens from it', async () => {
