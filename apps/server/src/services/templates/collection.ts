@@ -8,7 +8,7 @@ import { HttpProblem, notFound } from '../../lib/problems';
 import { toUser } from '../accounts';
 
 /** A listing carries no content above this; it is read one template at a time. */
-const LISTED_CONTENT_BYTES = 200_000;
+const LISTED_CONTENT_BYTES = 400_000;
 
 /** The columns that follow from a template's content. */
 export function outlineOf(content: TemplateContent) {
