@@ -55,10 +55,10 @@ export const recheckCatalogue = (): Promise<boolean> =>
   );
 
 /** The catalogue that this device has, which is brought up to date meanwhile. At first it is the starter set. */
-export function useCatalogue(): { catalogue: Catalogue; isRead: boolean; isServed: boolean } {
+export function useCatalogue(isNeeded = true): { catalogue: Catalogue; isRead: boolean; isServed: boolean } {
   const isConnected = useNetworkState().isConnected !== false;
-  const kept = useQuery(keptQuery);
-  const { errorUpdatedAt, dataUpdatedAt } = useQuery({ ...versionQuery, enabled: isConnected });
+  const kept = useQuery({ ...keptQuery, enabled: isNeeded });
+  const { errorUpdatedAt, dataUpdatedAt } = useQuery({ ...versionQuery, enabled: isNeeded && isConnected });
   return {
     catalogue: kept.data?.catalogue ?? STARTER_CATALOGUE,
     isRead: !kept.isPending,

@@ -2,7 +2,7 @@ import type { Asset, PageElement, PicturePayload } from '@junk-journal/records';
 import { useState } from 'react';
 import { LabelsDialog } from '@/components/favourites/LabelsDialog';
 import { ToolButton } from '@/components/pickers/ToolButton';
-import { useCatalogue } from '@/stores/catalogue';
+import { STARTER_CATALOGUE, useCatalogue } from '@/stores/catalogue';
 import { useSelectedElements } from '@/stores/editor';
 import { toggleFavourite, useIsFavourite } from '@/stores/favourites';
 import { keepComponent, scrapIdOf, toggleScrap, useIsScrap } from '@/stores/scraps';
@@ -30,12 +30,13 @@ function assetAsShown(id: string, kind: PageElement['kind'], { width, height, cr
 /** Two buttons for the editor's selection bar: the heart of one picture or shape, and saving a component. */
 export function SelectionLibraryActions() {
   const selected = useSelectedElements();
-  const { catalogue } = useCatalogue();
   const [saving, setSaving] = useState<readonly PageElement[]>();
   const only = selected.length === 1 ? selected[0] : undefined;
   const scrapId = only && scrapIdOf(only);
   const picture = only?.kind === 'sticker' || only?.kind === 'image' ? only : undefined;
   const assetId = scrapId ? undefined : picture?.payload.assetId;
+  // Reading the whole catalogue could hold up the gesture that follows a selection.
+  const { catalogue } = useCatalogue(assetId !== undefined && !STARTER_CATALOGUE.byId.has(assetId));
   const isFavourite = useIsFavourite(assetId ?? '');
   const isHearted = useIsScrap(scrapId) || isFavourite;
 
