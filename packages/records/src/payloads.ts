@@ -35,7 +35,8 @@ export const SHAPE_TYPES = [
   'grid',
 ] as const;
 
-export const coordinateSchema = z.number().min(-100_000).max(100_000);
+const FURTHEST = 100_000;
+export const coordinateSchema = z.number().min(-FURTHEST).max(FURTHEST);
 const lengthSchema = z.number().positive().max(100_000);
 const shareSchema = z.number().min(0).max(1);
 const seedSchema = z.int().min(0);
@@ -134,7 +135,22 @@ export const shapePayloadSchema = boxSchema.extend({
 });
 
 /** x, y and pressure. A stroke's points are relative to its element's x and y. */
-export const pointSchema = z.tuple([coordinateSchema, coordinateSchema, shareSchema]);
+export type StrokePoint = [number, number, number];
+
+const isWithin = (value: unknown, min: number, max: number) =>
+  typeof value === 'number' && value >= min && value <= max;
+
+const isPoint = (point: unknown) =>
+  Array.isArray(point) &&
+  point.length === 3 &&
+  isWithin(point[0], -FURTHEST, FURTHEST) &&
+  isWithin(point[1], -FURTHEST, FURTHEST) &&
+  isWithin(point[2], 0, 1);
+
+// A tuple schema would copy each of thousands of points, which was a tenth of a push's time.
+const pointSchema = z
+  .custom<StrokePoint>(isPoint, 'A point is x, y and a pressure from 0 to 1')
+  .meta({ type: 'array', items: { type: 'number' }, minItems: 3, maxItems: 3 });
 
 export const strokePayloadSchema = z.object({
   brush: z.enum(BRUSHES),
@@ -155,7 +171,6 @@ export type ShapeType = (typeof SHAPE_TYPES)[number];
 export type CalendarLayout = (typeof CALENDAR_LAYOUTS)[number];
 export type DateField = z.infer<typeof dateFieldSchema>;
 export type Grid = z.infer<typeof gridSchema>;
-export type StrokePoint = z.infer<typeof pointSchema>;
 export type TextPayload = z.infer<typeof textPayloadSchema>;
 export type PicturePayload = z.infer<typeof picturePayloadSchema>;
 export type ShapePayload = z.infer<typeof shapePayloadSchema>;

@@ -4,6 +4,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { syncedRows, type UserRow } from '../../db/schema';
 import { OUTLINE, selectRows, writeRows } from './row-statements';
+import { parseStoredRecord } from './stored-record';
 
 export interface Row<Kept extends SyncedRecord = SyncedRecord> {
   id: string;
@@ -53,11 +54,16 @@ export class RowSet {
     const wanted = [...new Set(ids)].filter((each) => !this.known.has(each));
     if (wanted.length + changeIds.length === 0) return;
     const found = (await selectRows(this.tx, { ownerId: this.user.id, ids: wanted, changeIds })) as (
-      Row | Receipt
+      (Outline & { record: string | null }) | Receipt
     )[];
     for (const row of found) {
       if (row.entity === null) this.receipted.add(row.id);
-      else if (!this.known.has(row.id)) this.known.set(row.id, row);
+      else if (!this.known.has(row.id)) {
+        this.known.set(row.id, {
+          ...row,
+          record: row.record === null ? null : parseStoredRecord(row.record),
+        });
+      }
     }
     for (const each of wanted) this.known.set(each, this.known.get(each));
   }
@@ -116,7 +122,7 @@ export class RowSet {
       cursor: this.cursor,
       changeIds: [...this.unwrittenReceipts],
       ids,
-      records,
+      records: records.join('\n'),
       seqs: [...this.unwrittenSeqs.values()],
       sizes: records.map((json) => ROW_OVERHEAD + Buffer.byteLength(json ?? '')),
       entities: rows.map((row) => row.entity),

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { receipts, syncedRows, users } from '../../db/schema';
 import { statement } from '../../lib/prepared';
 
-const { id, entity, parentId, date, provenance, record } = syncedRows;
+const { id, entity, parentId, date, provenance } = syncedRows;
 export const OUTLINE = { id, entity, parentId, date, provenance };
 
 const owner = sql`${sql.placeholder('ownerId')}::uuid`;
@@ -10,6 +10,9 @@ const owner = sql`${sql.placeholder('ownerId')}::uuid`;
 /** A list as one parameter, so that a statement does not change with its length. */
 const list = (name: string, type: 'uuid' | 'text' | 'bigint' | 'boolean') =>
   sql`${sql.placeholder(name)}::${sql.raw(type)}[]`;
+
+/** JSON texts joined by line breaks, which saves escaping them as an array. An empty line is a null. */
+const jsonLines = (name: string) => sql`string_to_array(${sql.placeholder(name)}::text, chr(10), '')`;
 
 /** The limit keeps it a look-up by key. A plan made while accounts are small might else read a whole account. */
 const rowWith = (rowId: SQL) =>
@@ -20,15 +23,16 @@ export const selectRows = statement(
   'select_rows',
   sql`
     with found as (select stored.* from unnest(${list('ids', 'uuid')}) as wanted(id), ${rowWith(sql`wanted.id`)})
-    select id, entity, parent_id, date, provenance, record from found
+    select id, entity, parent_id, date, provenance, record::text from found
     union all
-    select id, entity, stored.parent_id, date, provenance, record
+    select id, entity, stored.parent_id, date, provenance, record::text
     from (select distinct parent_id from found) as child, ${rowWith(sql`child.parent_id`)}
     where binned_at is not null
     union all
     select change_id, null, null, null, null, null from unnest(${list('changeIds', 'uuid')}) as wanted(id),
       lateral (select change_id from ${receipts} where owner_id = ${owner} and change_id = wanted.id limit 1) as kept`,
-  { ...OUTLINE, record },
+  // The record comes as text, for `parseStoredRecord`, so it borrows a text column's mapping.
+  { ...OUTLINE, record: date },
 );
 
 /** Writes rows, receipts and the account's counter. */
@@ -38,7 +42,7 @@ export const writeRows = statement(
     with given as (
       select * from unnest(
         ${list('ids', 'uuid')}, ${list('entities', 'text')}, ${list('parentIds', 'uuid')}, ${list('seqs', 'bigint')},
-        ${list('records', 'text')}, ${list('provenances', 'text')}, ${list('sizes', 'bigint')},
+        ${jsonLines('records')}, ${list('provenances', 'text')}, ${list('sizes', 'bigint')},
         ${list('dates', 'text')}, ${list('mediaKeys', 'text')}, ${list('binned', 'boolean')}
       ) as given(id, entity, parent_id, seq, record, provenance, bytes, date, media_key, is_binned)
     ), saved as (
