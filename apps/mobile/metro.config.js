@@ -5,7 +5,10 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 // In development the app finds the API at Metro's own address, so the server can stay on loopback.
-const api = createProxyMiddleware({ target: `http://127.0.0.1:${process.env.PORT ?? 4000}`, pathFilter: '/api' });
+const api = createProxyMiddleware({
+  target: `http://127.0.0.1:${process.env.PORT ?? 4000}`,
+  pathFilter: '/api',
+});
 config.server.enhanceMiddleware = (metro) => (request, response, next) =>
   api(request, response, () => metro(request, response, next));
 

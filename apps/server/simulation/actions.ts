@@ -182,7 +182,8 @@ export async function actionsOn(phone: Phone, world: World) {
           ...UNFILED,
           ...NO_CONTENT,
           ownerId: account.id,
-          kind: 'component', pictures: [],
+          kind: 'component',
+          pictures: [],
         }),
         adding('element', sampleText(id, words(), dice.id())),
       ];

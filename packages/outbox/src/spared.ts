@@ -5,10 +5,16 @@ import type { PendingChange } from '@junk-journal/records';
 export async function isAnySpared(store: DeviceStore, merged: readonly PendingChange[]): Promise<boolean> {
   const since = store.snapshot.queue.map(({ change }) => change);
   const lastChanges = new Map([...merged, ...since].map((change) => [change.entityId, change]));
-  const deletes = merged.filter((change) => change.op === 'delete' && lastChanges.get(change.entityId) === change);
+  const deletes = merged.filter(
+    (change) => change.op === 'delete' && lastChanges.get(change.entityId) === change,
+  );
 
   const { tables } = store.snapshot;
-  if (deletes.some(({ entity, entityId }) => entity !== 'element' && tables[entity].get(entityId)?.deletedAt === null)) {
+  if (
+    deletes.some(
+      ({ entity, entityId }) => entity !== 'element' && tables[entity].get(entityId)?.deletedAt === null,
+    )
+  ) {
     return true;
   }
   const deletedIds = new Set(deletes.map(({ entityId }) => entityId));

@@ -10,4 +10,5 @@ it.each(['http://journal.example', 'http://localhost.journal.example', 'http://1
   (address) => expect(addressProblem(address)).toContain('not encrypted'),
 );
 
-it('names the setting when there is no address', () => expect(addressProblem('')).toContain('EXPO_PUBLIC_SERVER_URL'));
+it('names the setting when there is no address', () =>
+  expect(addressProblem('')).toContain('EXPO_PUBLIC_SERVER_URL'));

@@ -29,7 +29,9 @@ export function openKeyValue(accountId: string): KeyValueStorage {
   }
 
   async function writeFolder(folder: string, writes: readonly Write[]): Promise<void> {
-    const puts = writes.flatMap(({ key, value }) => (value === null ? [] : [[valueKey(folder, key), value] as const]));
+    const puts = writes.flatMap(({ key, value }) =>
+      value === null ? [] : [[valueKey(folder, key), value] as const],
+    );
     const keys = new Set(await keysIn(folder));
     const altersList = writes.some(({ key, value }) => keys.has(key) === (value === null));
     for (const { key, value } of writes) {

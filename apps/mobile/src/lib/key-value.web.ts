@@ -16,13 +16,18 @@ export function openKeyValue(accountId: string): KeyValueStorage {
 
   return {
     async read(folder) {
-      const rows = await values.where('[folder+key]').between([folder, Dexie.minKey], [folder, Dexie.maxKey]).toArray();
+      const rows = await values
+        .where('[folder+key]')
+        .between([folder, Dexie.minKey], [folder, Dexie.maxKey])
+        .toArray();
       return new Map(rows.map(({ key, value }) => [key, value]));
     },
     write: (writes) =>
       database.transaction('rw', values, async () => {
         await Promise.all([
-          values.bulkDelete(writes.filter(({ value }) => value === null).map(({ folder, key }) => [folder, key])),
+          values.bulkDelete(
+            writes.filter(({ value }) => value === null).map(({ folder, key }) => [folder, key]),
+          ),
           values.bulkPut(writes.filter((row): row is Row => row.value !== null)),
         ]);
       }),

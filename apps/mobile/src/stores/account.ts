@@ -23,7 +23,13 @@ let account: Account | undefined;
 export async function openAccount(id: string): Promise<void> {
   const shelf = openFileShelf(id);
   const otherTabs = joinOtherTabs(id, () => void account?.store.catchUp().catch(reportError));
-  const store = await DeviceStore.open({ storage: openKeyValue(id), shelf, newId, sha256, onStored: otherTabs.announce });
+  const store = await DeviceStore.open({
+    storage: openKeyValue(id),
+    shelf,
+    newId,
+    sha256,
+    onStored: otherTabs.announce,
+  });
   account?.otherTabs.close();
   account = { id, store, shelf, otherTabs };
 }
@@ -56,5 +62,7 @@ export function useElements(holderId: string): readonly PageElement[] | undefine
 /** A small value that this device remembers for the account, such as where a journal was left. */
 export const useNote = <Value>(key: string): Value | undefined =>
   useJournals((snapshot) => snapshot.notes.get(key) as Value | undefined);
-export const readNote = <Value>(key: string): Value | undefined => deviceStore().snapshot.notes.get(key) as Value | undefined;
-export const writeNote = (key: string, value: unknown): void => void deviceStore().setNote(key, value).catch(reportError);
+export const readNote = <Value>(key: string): Value | undefined =>
+  deviceStore().snapshot.notes.get(key) as Value | undefined;
+export const writeNote = (key: string, value: unknown): void =>
+  void deviceStore().setNote(key, value).catch(reportError);

@@ -1,7 +1,12 @@
 // Skia's phone API over its WebAssembly build, so that tests of phone code paint real pixels.
 // Use: jest.mock('@shopify/react-native-skia', () => require('@/testing/phone-skia')), and beforeAll(startSkia).
 const { makeSurfacesPremultiplied } = require('@junk-journal/canvas');
-const { ImageFormat, PaintStyle, StrokeCap, StrokeJoin } = require('@shopify/react-native-skia/lib/commonjs/skia/types');
+const {
+  ImageFormat,
+  PaintStyle,
+  StrokeCap,
+  StrokeJoin,
+} = require('@shopify/react-native-skia/lib/commonjs/skia/types');
 const { JsiSkApi } = require('@shopify/react-native-skia/lib/commonjs/skia/web');
 const { readFileSync } = require('node:fs');
 const { TextDecoder } = require('node:util');
@@ -36,4 +41,14 @@ function inspect(picture) {
 const VIEWS = ['Canvas', 'Group', 'Image', 'Mask', 'Path', 'Picture', 'Rect'];
 const views = Object.fromEntries(VIEWS.map((name) => [name, `Skia${name}`]));
 
-module.exports = { Skia, ImageFormat, PaintStyle, StrokeCap, StrokeJoin, createPicture, ...views, startSkia, inspect };
+module.exports = {
+  Skia,
+  ImageFormat,
+  PaintStyle,
+  StrokeCap,
+  StrokeJoin,
+  createPicture,
+  ...views,
+  startSkia,
+  inspect,
+};

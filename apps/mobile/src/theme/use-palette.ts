@@ -12,8 +12,13 @@ export function useScheme(): 'light' | 'dark' {
 export const usePalette = (): Palette => palettes[useScheme()];
 
 /** Builds a style sheet for each scheme once, and gives the hook that picks between them. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (palette: Palette) => Styles) {
-  const sheets = { light: StyleSheet.create(build(palettes.light)), dark: StyleSheet.create(build(palettes.dark)) };
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles,
+) {
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
   return function useStyles(): Styles {
     return sheets[useScheme()];
   };

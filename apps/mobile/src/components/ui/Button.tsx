@@ -20,7 +20,16 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   busy?: boolean;
 }
 
-export function Button({ label, variant = 'filled', icon, compact, busy, disabled, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  variant = 'filled',
+  icon,
+  compact,
+  busy,
+  disabled,
+  style,
+  ...props
+}: ButtonProps) {
   const palette = usePalette();
   const { ground, ink } = VARIANTS[variant];
   return (
@@ -28,10 +37,19 @@ export function Button({ label, variant = 'filled', icon, compact, busy, disable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, compact && styles.compact, ground && { backgroundColor: palette[ground] }, style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        ground && { backgroundColor: palette[ground] },
+        style,
+      ]}
       {...props}
     >
-      {busy ? <ActivityIndicator aria-hidden color={palette[ink]} /> : icon && <Icon name={icon} size={18} colour={ink} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={18} colour={ink} />
+      )}
       <Text variant={compact ? 'label' : 'strong'} colour={ink} centred style={styles.label}>
         {label}
       </Text>

@@ -18,7 +18,14 @@ interface ConfirmProps {
   children?: ReactNode;
 }
 
-export function Confirm({ visible = true, title, message, cancelLabel = 'Cancel', children, ...choice }: ConfirmProps) {
+export function Confirm({
+  visible = true,
+  title,
+  message,
+  cancelLabel = 'Cancel',
+  children,
+  ...choice
+}: ConfirmProps) {
   const styles = useStyles();
   if (!visible) return null;
   return (
@@ -47,7 +54,14 @@ export function Confirm({ visible = true, title, message, cancelLabel = 'Cancel'
 }
 
 const useStyles = themedStyles((palette) => ({
-  dialog: { width: '88%', maxWidth: 400, maxHeight: '88%', borderRadius: radius.dialog, backgroundColor: palette.card, boxShadow: shadow.lifted },
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '88%',
+    borderRadius: radius.dialog,
+    backgroundColor: palette.card,
+    boxShadow: shadow.lifted,
+  },
   content: { padding: space.xl, gap: space.md },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
   choice: { flexGrow: 1 },

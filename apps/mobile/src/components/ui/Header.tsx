@@ -33,7 +33,14 @@ export function Header({ title, subtitle, back, actions }: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+  },
   withBack: { minHeight: 52, paddingLeft: space.xs },
   words: { flex: 1 },
 });

@@ -26,6 +26,12 @@ export function IconButton({ icon, label, colour = 'text', active, style, ...pro
 }
 
 const useStyles = themedStyles((palette) => ({
-  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+  },
   active: { backgroundColor: palette.primaryTint },
 }));

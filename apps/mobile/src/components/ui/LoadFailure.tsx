@@ -11,8 +11,18 @@ interface LoadFailureProps {
 export function LoadFailure({ error, onRetry }: LoadFailureProps) {
   const action = { label: 'Try again', onPress: onRetry };
   return error instanceof BackendFailure && error.kind === 'offline' ? (
-    <EmptyState icon="cloud-offline-outline" title="Offline — try again" message="Your own journals still work without a connection." action={action} />
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="Offline — try again"
+      message="Your own journals still work without a connection."
+      action={action}
+    />
   ) : (
-    <EmptyState icon="alert-circle-outline" title="That did not load" message={messageOf(error)} action={action} />
+    <EmptyState
+      icon="alert-circle-outline"
+      title="That did not load"
+      message={messageOf(error)}
+      action={action}
+    />
   );
 }

@@ -20,7 +20,9 @@ export function Menu({ items, ...sheet }: MenuProps) {
   };
   return (
     <Sheet {...sheet}>
-      <View style={styles.rows}>{items.map((item) => item && <Row key={item.label} {...item} onPress={() => choose(item)} />)}</View>
+      <View style={styles.rows}>
+        {items.map((item) => item && <Row key={item.label} {...item} onPress={() => choose(item)} />)}
+      </View>
     </Sheet>
   );
 }

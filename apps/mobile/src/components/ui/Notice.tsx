@@ -17,7 +17,10 @@ interface NoticeProps {
 export function Notice({ tone, message }: NoticeProps) {
   const { icon, ground, ink } = TONES[tone];
   return (
-    <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: usePalette()[ground] }]}>
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor: usePalette()[ground] }]}
+    >
       <Icon name={icon} size={20} colour={ink} />
       <Text variant="small" colour={ink} style={styles.message}>
         {message}

@@ -16,8 +16,19 @@ export function Overlay({ place, clear, onDismiss, children }: OverlayProps) {
   const styles = useStyles();
   useOverlay(
     <>
-      {!clear && <Animated.View entering={FadeIn.duration(duration.quick)} style={[StyleSheet.absoluteFill, styles.scrim]} />}
-      <Pressable aria-hidden tabIndex={-1} testID="overlay-backdrop" style={StyleSheet.absoluteFill} onPress={onDismiss} />
+      {!clear && (
+        <Animated.View
+          entering={FadeIn.duration(duration.quick)}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
+      )}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="overlay-backdrop"
+        style={StyleSheet.absoluteFill}
+        onPress={onDismiss}
+      />
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, styles[place]]}>
         {children}
       </KeyboardAvoidingView>

@@ -12,7 +12,14 @@ interface SegmentsProps<Value> extends ChoiceProps<Value> {
 }
 
 /** One of a few, all in view. */
-export function Segments<Value>({ label, options, value, onChange, asTabs, iconsOnly }: SegmentsProps<Value>) {
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  asTabs,
+  iconsOnly,
+}: SegmentsProps<Value>) {
   const styles = useStyles();
   return (
     <View role={asTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
@@ -23,7 +30,9 @@ export function Segments<Value>({ label, options, value, onChange, asTabs, icons
           <Touchable
             key={String(option.value)}
             aria-label={option.label}
-            {...(asTabs ? { role: 'tab', 'aria-selected': chosen } : { role: 'radio', 'aria-checked': chosen })}
+            {...(asTabs
+              ? { role: 'tab', 'aria-selected': chosen }
+              : { role: 'radio', 'aria-checked': chosen })}
             style={[styles.segment, chosen && styles.chosen]}
             onPress={() => onChange(option.value)}
           >

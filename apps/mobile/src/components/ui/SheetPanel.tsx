@@ -42,7 +42,12 @@ export function SheetPanel({ title, onClose, tall, actions, footer, children }: 
       role="dialog"
       aria-modal
       aria-label={title}
-      style={[styles.panel, tall && styles.tall, { marginTop: insets.top + space.xxl, paddingBottom: insets.bottom }, dropped]}
+      style={[
+        styles.panel,
+        tall && styles.tall,
+        { marginTop: insets.top + space.xxl, paddingBottom: insets.bottom },
+        dropped,
+      ]}
     >
       <View style={styles.header}>
         <GestureDetector gesture={pull}>
@@ -92,5 +97,11 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'none',
   },
   content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },
-  footer: { padding: space.lg, paddingTop: space.md, gap: space.sm, borderTopWidth: 1, borderColor: palette.border },
+  footer: {
+    padding: space.lg,
+    paddingTop: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
 }));

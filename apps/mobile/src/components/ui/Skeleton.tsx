@@ -10,4 +10,6 @@ export function Skeleton({ style }: SkeletonProps) {
   return <View aria-hidden style={[useStyles().block, style]} />;
 }
 
-const useStyles = themedStyles((palette) => ({ block: { borderRadius: radius.card, backgroundColor: palette.border } }));
+const useStyles = themedStyles((palette) => ({
+  block: { borderRadius: radius.card, backgroundColor: palette.border },
+}));

@@ -12,7 +12,10 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', colour = 'text', centred, tabular, style, ...props }: TextProps) {
   const color = usePalette()[colour];
   return (
-    <NativeText style={[variants[variant], { color }, centred && styles.centred, tabular && styles.tabular, style]} {...props} />
+    <NativeText
+      style={[variants[variant], { color }, centred && styles.centred, tabular && styles.tabular, style]}
+      {...props}
+    />
   );
 }
 

@@ -18,12 +18,10 @@ const styles = Object.keys(PHRASES) as WordStyleName[];
 export const words = family(
   { category: 'words', tags: 'word phrase quote title text' },
   styles.flatMap((style, shift) =>
-    PHRASES[style]
-      .split(', ')
-      .map((title, at): Design => ({
-        title,
-        tags: style,
-        ...WORD_STYLES[style](title, cycle(WORD_COLOURS, at + shift)),
-      })),
+    PHRASES[style].split(', ').map((title, at): Design => ({
+      title,
+      tags: style,
+      ...WORD_STYLES[style](title, cycle(WORD_COLOURS, at + shift)),
+    })),
   ),
 );
