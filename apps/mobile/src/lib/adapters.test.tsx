@@ -28,7 +28,9 @@ it('gives each browser twin the exports of the phone’s adapter', () => {
       readFileSync(`src/${file}`, 'utf8').matchAll(/^export (?:const|function|async function) (\w+)/gm),
       ([, name]) => name,
     );
-  const twins = readdirSync('src/lib').filter((file) => file.includes('.web.'));
+  // A file for browsers alone is nobody's twin, and a phone's bundle fails if it asks for one.
+  const files = readdirSync('src/lib');
+  const twins = files.filter((file) => file.includes('.web.') && files.includes(file.replace('.web', '')));
   expect(twins.length).toBeGreaterThan(20);
   for (const twin of twins) {
     const wanted = exportsOf(`lib/${twin.replace('.web', '')}`);
