@@ -6,6 +6,7 @@ import { shell } from './shell';
 
 const STEPS = {
   Lint: 'eslint --max-warnings 0 .',
+  'Dead code': 'knip --no-config-hints',
   'Types of the scripts': 'tsc',
   Types: 'turbo run types --concurrency 2 --continue',
   'Unit, server and phone tests': 'turbo run test --concurrency 1 --continue',
