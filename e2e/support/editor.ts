@@ -112,7 +112,7 @@ export async function tapPage(page, x, y) {
 }
 
 /** The red, green and blue on the screen at a page point. */
-export async function colourAt(page, x, y) {
+async function colourAt(page, x, y) {
   const point = (await pagePoints(page))(x, y);
   const clip = { x: Math.round(point.x), y: Math.round(point.y), width: 1, height: 1 };
   return [

@@ -10,7 +10,7 @@ export const carried = (page) => page.getByTestId('carried-pages');
 export const marker = (page) => page.getByTestId('position-marker');
 
 /** A toast with Undo goes after 8 s, which a sync on a loaded machine can outlast. */
-export const keepUndoOffered = (page) =>
+const keepUndoOffered = (page) =>
   page.addInitScript(() => {
     const schedule = globalThis.setTimeout;
     globalThis.setTimeout = (run, delay, ...rest) => schedule(run, delay === 8000 ? 600_000 : delay, ...rest);

@@ -123,7 +123,7 @@ export const liveOnServer = async (account, entity) =>
   liveRecords((await account.onServer()).snapshot.tables[entity]);
 
 /** The browser's clock starts at this moment, so that no test straddles midnight. */
-export const NOON = new Date('2027-01-05T12:00:00Z');
+const NOON = new Date('2027-01-05T12:00:00Z');
 export const TODAY = '2027-01-05';
 export const todaysPageId = (account) => dayPageId(account.user.id, TODAY);
 

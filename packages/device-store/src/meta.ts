@@ -1,6 +1,6 @@
 import { FOLDERS, jsonWrite, readJson, type KeyValueStorage } from './storage';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 interface Identity {
   format: number;

@@ -4,7 +4,7 @@ import { journalAllowance, livePagesOf, pageAllowance } from '@junk-journal/rule
 
 export type HeldChange = Required<QueuedChange>;
 
-export const heldIn = (queue: readonly QueuedChange[]): HeldChange[] =>
+const heldIn = (queue: readonly QueuedChange[]): HeldChange[] =>
   queue.filter((queued): queued is HeldChange => queued.refusal !== undefined);
 
 const creates = ({ body }: PendingChange) => body.type === 'add' || body.type === 'ensure';

@@ -20,7 +20,7 @@ export function pause(ms: number, signal?: AbortSignal): Promise<void> {
 }
 
 /** Runs the errands, less and less often, until one succeeds (true) or the signal is aborted (false). */
-export async function untilOneArrives(errands: readonly Errand[], signal: AbortSignal): Promise<boolean> {
+async function untilOneArrives(errands: readonly Errand[], signal: AbortSignal): Promise<boolean> {
   for (let wait = FIRST_RETRY_MS; !signal.aborted; wait = longer(wait)) {
     const arrived = await Promise.all(errands.map((errand) => errand()));
     if (arrived.includes(true)) return !signal.aborted;

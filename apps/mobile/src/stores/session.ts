@@ -77,7 +77,7 @@ export async function beginSession({ token, user }: Session): Promise<void> {
 }
 
 /** Clears the token alone: unsent work waits for the account's next sign-in. */
-export async function endSession({ expired }: { expired: boolean }): Promise<void> {
+async function endSession({ expired }: { expired: boolean }): Promise<void> {
   useSession.setState({ phase: 'signed-out', token: null, expired });
   await storeToken(null);
   otherTabs.announce();

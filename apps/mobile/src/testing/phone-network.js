@@ -31,4 +31,4 @@ globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpReque
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 require('expo/src/winter/FormData').installFormDataPatch(FormData);
 
-module.exports = { network: mockNetwork };
+exports.network = mockNetwork;

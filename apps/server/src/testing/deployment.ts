@@ -10,8 +10,6 @@ import { createPostgresDatabase } from './test-database';
 
 const SERVER_FOLDER = fileURLToPath(new URL('../..', import.meta.url));
 
-export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
-
 /** A data folder and a database (embedded, without `postgresUrl`) for real processes of the command. */
 export async function createDeployment(postgresUrl?: string, settings: Record<string, string> = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'junk-journal-'));

@@ -11,7 +11,7 @@ import { freshElement } from '@junk-journal/rules';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { PAGE_BOX, scaleSize, type Box } from '../geometry';
+import { scaleSize, type Box } from '../geometry';
 import { loadNodePainter } from '../node';
 import { canvasShowing, inkColour, SK, withSurface, type PaintOptions, type Painter } from '../painter';
 
@@ -63,7 +63,7 @@ export const photo = (fields: Partial<PicturePayload> = {}) =>
 export const along = (count: number, curve: (share: number) => StrokePoint): StrokePoint[] =>
   Array.from({ length: count }, (_, index) => curve(index / (count - 1)));
 
-export const AROUND_ORIGIN: Box = { x: -100, y: -100, width: 200, height: 200 };
+const AROUND_ORIGIN: Box = { x: -100, y: -100, width: 200, height: 200 };
 
 interface Setting {
   region?: Box;
@@ -114,5 +114,3 @@ export async function render(elements: PageElement[], setting: Setting & PaintOp
 
 export const largestDifference = (a: Uint8Array, b: Uint8Array): number =>
   a.reduce((largest, value, index) => Math.max(largest, Math.abs(value - (b[index] ?? 0))), 0);
-
-export const WHOLE_PAGE = { region: PAGE_BOX };

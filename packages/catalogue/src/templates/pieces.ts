@@ -23,7 +23,7 @@ export function placed(
   return { ...content, x: left + width / 2, y: top + height / 2, rotation: (turn + 360) % 360, locked };
 }
 
-export const sizeOf = ([, , width, height]: Rect) => ({ width, height });
+const sizeOf = ([, , width, height]: Rect) => ({ width, height });
 
 export const inset = ([left, top, width, height]: Rect, by: number, topBy = by): Rect => [
   left + by,

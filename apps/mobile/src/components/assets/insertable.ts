@@ -35,7 +35,7 @@ export const insertableScrap = (scrap: Scrap): Insertable => ({
   scrap,
 });
 
-export const insertedSize = (size: Size): Size =>
+const insertedSize = (size: Size): Size =>
   scaleSize(size, Math.min(1, LONGEST_INSERTED_SIDE / Math.max(size.width, size.height)));
 
 const assetContent = (asset: Asset): ElementContent => ({

@@ -24,7 +24,7 @@ export type ShapePreset = Insertable & { tags: string[]; category: (typeof SHAPE
 
 type Measures = [name: string, width: number, height: number, tags: string];
 
-export const OUTLINES: Record<Exclude<ShapeType, 'grid' | 'line'>, Measures> = {
+const OUTLINES: Record<Exclude<ShapeType, 'grid' | 'line'>, Measures> = {
   rectangle: ['Rectangle', 420, 300, 'square box'],
   rounded: ['Rounded box', 420, 300, 'rectangle card'],
   ellipse: ['Circle', 340, 340, 'ellipse oval round dot'],

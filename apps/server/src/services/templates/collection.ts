@@ -65,7 +65,7 @@ const withLikes = (db: Db, viewer: UserRow | null, where: SQL | undefined) =>
 
 type CountedRow = Awaited<ReturnType<typeof withLikes>>[number];
 
-export const mayUse = (viewer: UserRow | null, { isPremium }: Pick<Template, 'isPremium'>): boolean =>
+const mayUse = (viewer: UserRow | null, { isPremium }: Pick<Template, 'isPremium'>): boolean =>
   !isPremium || (viewer !== null && toUser(viewer).isPremium);
 
 export async function contentOf(db: Db, id: string): Promise<TemplateContent> {

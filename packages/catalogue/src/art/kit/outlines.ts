@@ -8,7 +8,7 @@ export const polyline = (points: readonly Point[]): string => `M${points.map(wri
 export const polygon = (points: readonly Point[]): string => `${polyline(points)}Z`;
 
 /** A closed curve that rounds off each point. */
-export function smooth(points: readonly Point[]): string {
+function smooth(points: readonly Point[]): string {
   const curves = points.map(
     (point, at) => `Q${written(point)} ${written(halfway(point, cycle(points, at + 1)))}`,
   );

@@ -101,5 +101,3 @@ const stops = (colours: readonly string[]) =>
 
 export const gradient = (colours: readonly string[], [x2, y2]: Point, use: (url: string) => string): string =>
   defined('linearGradient', { x2, y2 }, stops(colours), use);
-export const glow = (colours: readonly string[], use: (url: string) => string): string =>
-  defined('radialGradient', {}, stops(colours), use);

@@ -20,7 +20,7 @@ export interface FrameLook {
   stretch: Stretch;
 }
 
-export const BARE_FRAME: FrameLook = { handles: false, locked: false, stretch: 'none' };
+const BARE_FRAME: FrameLook = { handles: false, locked: false, stretch: 'none' };
 
 /** All that moves during a gesture. It is shared with the UI thread, and React never renders for it. */
 export interface Live {
