@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RequestList } from '@/components/community/RequestList';
 import { RequestSheet } from '@/components/community/RequestSheet';
 import { Button, Chips, Screen } from '@/components/ui';
-import { READING_WIDTH, space } from '@/theme';
+import { readingColumn, space } from '@/theme';
 
 const SORTS = [
   { value: 'votes', label: 'Most votes' },
@@ -35,5 +35,5 @@ export default function CommunityScreen() {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', gap: space.sm },
+  column: { flex: 1, ...readingColumn, gap: space.sm },
 });

@@ -26,4 +26,5 @@ export const duration = { quick: 150, calm: 240 } as const;
 export const TOUCH_TARGET = 44;
 /** Columns of text and forms stop growing here on tablets. */
 export const READING_WIDTH = 640;
+export const readingColumn = { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' } as const;
 export const TABLET_WIDTH = 700;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui';
 import { useJournals } from '@/stores/account';
-import { READING_WIDTH, space } from '@/theme';
+import { readingColumn, space } from '@/theme';
 import { binEntries } from './bin-entries';
 import { BinRow } from './BinRow';
 
@@ -32,9 +32,7 @@ export function BinList() {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...readingColumn,
     padding: space.lg,
     gap: space.md,
   },

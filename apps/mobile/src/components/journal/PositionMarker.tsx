@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui';
 import { rememberPlace } from '@/stores/journal-place';
-import { READING_WIDTH, space, TOUCH_TARGET } from '@/theme';
+import { readingColumn, space, TOUCH_TARGET } from '@/theme';
 import type { OpenBook } from './book-layout';
 
 function positionInWords({ pages, stops, shown, shownFrom }: OpenBook): string {
@@ -59,9 +59,7 @@ export function PositionMarker(book: OpenBook) {
 
 const styles = StyleSheet.create({
   row: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...readingColumn,
     flexDirection: 'row',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,

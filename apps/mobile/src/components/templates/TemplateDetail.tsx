@@ -9,7 +9,7 @@ import { toggleFavourite, useIsFavourite } from '@/stores/favourites';
 import { useTemplateContent } from '@/stores/template-content';
 import { rememberPublished, type TemplateEntry } from '@/stores/templates';
 import { useToday } from '@/stores/today';
-import { READING_WIDTH, space } from '@/theme';
+import { readingColumn, space } from '@/theme';
 import { DateChooser } from './DateChooser';
 import { ImportButton } from './ImportButton';
 import { TemplatePages } from './TemplatePages';
@@ -78,9 +78,7 @@ export function TemplateDetail({ entry, listed, failure }: TemplateDetailProps) 
 const styles = StyleSheet.create({
   preview: { flexGrow: 1, justifyContent: 'center', gap: space.xs },
   controls: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...readingColumn,
     gap: space.sm,
     padding: space.lg,
     paddingTop: space.xs,

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-import { READING_WIDTH, space } from '@/theme';
+import { readingColumn, space } from '@/theme';
 
 /** A screen's scrolling content, with its margins, held to a readable width. */
 export function Column({ contentContainerStyle, ...props }: ScrollViewProps) {
@@ -15,9 +15,7 @@ export function Column({ contentContainerStyle, ...props }: ScrollViewProps) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...readingColumn,
     padding: space.lg,
     paddingTop: space.sm,
     gap: space.md,
