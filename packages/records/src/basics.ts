@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { fitsCharacters } from './characters';
 import { LIMITS } from './limits';
 
 /** Lower case only, so that one id has one spelling. */
@@ -11,11 +12,14 @@ export const colourSchema = z.string().regex(/^#[0-9a-f]{6}$/i, 'Use a colour li
 export const mediaKeySchema = z.string().regex(/^[0-9a-f]{64}$/);
 export const countSchema = z.int().min(0);
 
-export const titleSchema = z
-  .string()
-  .trim()
-  .min(1, 'Give it a title')
-  .max(LIMITS.titleLength, `Keep the title to ${LIMITS.titleLength} characters`);
+/** A line that someone types, of up to `most` characters. `what` names it in the refusal. */
+export const typedLineSchema = (what: string, most: number) =>
+  z
+    .string()
+    .trim()
+    .refine((text) => fitsCharacters(text, most), `Keep ${what} to ${most} characters`);
+
+export const titleSchema = typedLineSchema('the title', LIMITS.titleLength).min(1, 'Give it a title');
 
 /** Bookkeeping that sync maintains on every record but an element. */
 export const trackedSchema = z.object({

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { countSchema, idSchema, instantSchema } from './basics';
+import { countSchema, idSchema, instantSchema, typedLineSchema } from './basics';
 import { listingOf, pagingQuerySchema } from './listing';
 
 export const REQUEST_STATUSES = ['open', 'planned', 'done', 'declined'] as const;
 export const REQUEST_BODY_LENGTH = 1000;
 
 export const requestFormSchema = z.object({
-  title: z.string().trim().min(5, 'Use at least 5 characters').max(80, 'Keep the title to 80 characters'),
+  title: typedLineSchema('the title', 80).min(5, 'Use at least 5 characters'),
   body: z.string().trim().max(REQUEST_BODY_LENGTH, `Keep it to ${REQUEST_BODY_LENGTH} characters`),
 });
 

@@ -2,6 +2,7 @@ export * from './account';
 export * from './asset';
 export * from './basics';
 export * from './change';
+export * from './characters';
 export * from './community';
 export * from './curation';
 export * from './daily';

@@ -7,15 +7,16 @@ import {
   instantSchema,
   titleSchema,
   trackedSchema,
+  typedLineSchema,
 } from './basics';
 import { LIMITS } from './limits';
 import { picturePayloadSchema } from './payloads';
 
 /** How an item is filed in the personal library. */
 export const filingSchema = z.object({
-  name: z.string().trim().max(LIMITS.titleLength, `Keep the name to ${LIMITS.titleLength} characters`),
+  name: typedLineSchema('the name', LIMITS.titleLength),
   tags: z
-    .array(z.string().trim().min(1).max(LIMITS.tagLength, `Keep each tag to ${LIMITS.tagLength} characters`))
+    .array(typedLineSchema('each tag', LIMITS.tagLength).min(1))
     .max(LIMITS.tagsPerItem, `Use up to ${LIMITS.tagsPerItem} tags`),
   folderIds: z.array(idSchema).max(LIMITS.folders),
   useCount: countSchema,

@@ -1,5 +1,6 @@
 import {
   coverSchema,
+  firstCharacters,
   LIMITS,
   type Anchor,
   type Background,
@@ -104,8 +105,7 @@ export const canLeaveJournal = (page: Page): boolean => page.date === null;
 
 export function titleOfCopy(title: string): string {
   const suffix = ' copy';
-  const stem = title.slice(0, LIMITS.titleLength - suffix.length).replace(/[\ud800-\udbff]$/, '');
-  return stem.trimEnd() + suffix;
+  return firstCharacters(title, LIMITS.titleLength - suffix.length).trimEnd() + suffix;
 }
 
 export function duplicatingJournal(source: Journal, drafts: readonly PageDraft[], newId: NewId): Edit[] {
