@@ -14,17 +14,18 @@ export const TRACKERS: Designs = {
       k.title('Habits', [60, 30, 400]),
       k.label(on('month-year'), [400, 84, 480], RIGHT),
       sticker('botanicals/potted-plant', 965, 90, 140),
-      cells([160, 170, 860, 90], 6, 1, 6).map(([left, top, width], habit) => [
-        k.panel([left, top, width, 90]),
-        k.prompt(['Walk', 'Read'][habit] ?? 'Habit', [left, top + 6, width], {
-          size: 30,
-          lines: 2,
-          ...CENTRED,
+      // Three rows of days to a habit, so that a finger can tick one on a phone without zooming.
+      cells([60, 172, 960, 1230], 1, 4, 18).map(([left, top, width, height], habit) => [
+        k.panel([left, top, width, 58]),
+        k.prompt(['Walk', 'Read'][habit] ?? 'Name a habit', [left + 20, top + 3, width - 40]),
+        k.grid([left, top + 66, width, height - 66], 11, 3, {
+          ...DAYS_OF_MONTH,
+          labelSize: 30,
+          gap: 6,
+          mark: 'fill',
+          markColour: '#a5c9a1',
         }),
       ]),
-      k.captions([60, 270, 50, 1130], 1, 31, { ...DAYS_OF_MONTH, gap: 5 }),
-      k.captions([108, 270, 44, 1130], 1, 31, { calendar: 'month-weekdays', labelSize: 22, gap: 5 }),
-      k.grid([160, 270, 860, 1130], 6, 31, { calendar: 'days-down', gap: 5, mark: 'fill' }),
     ],
   },
   'six-habits': {
