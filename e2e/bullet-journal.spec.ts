@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { elementsFromTemplate, removing } from '@junk-journal/rules';
-import { openEditor, savedElements, tapPage } from './support/editor';
+import { openEditor, pagePoints, savedElements, tapPage } from './support/editor';
 import { button, expect, openTab, test } from './support/fixtures';
 import { pagesOnServer } from './support/journal-view';
 import { blankPages, journalOf } from './support/journals';
@@ -9,19 +9,22 @@ import { designOf, dialog, tile } from './support/templates';
 
 const tag = '@templates';
 
-test('a tap on a day of the month calendar writes in that day', { tag }, async ({ account, device }) => {
-  const [template] = designOf('month-calendar').content.pages;
-  const elements = elementsFromTemplate(template, randomUUID(), {
-    date: '2028-02-01',
-    locale: 'en-GB',
-    weekStart: 1,
-  });
+/** A journal of one page, made from a template for February 2028. */
+async function seedTemplate(account, slug) {
+  const [template] = designOf(slug).content.pages;
+  const dating = { date: '2028-02-01', locale: 'en-GB', weekStart: 1 };
+  const elements = elementsFromTemplate(template, randomUUID(), dating);
   const { edits, pageIds } = journalOf(account.user.id, 'Bujo', [
     { background: template.background, elements },
   ]);
   await account.seed(edits);
+  return { pageId: pageIds[0], elements };
+}
+
+test('a tap on a day of the month calendar writes in that day', { tag }, async ({ account, device }) => {
+  const { pageId, elements } = await seedTemplate(account, 'month-calendar');
   const page = await device();
-  await openEditor(page, pageIds[0]);
+  await openEditor(page, pageId);
   const entry = page.getByTestId('text-entry');
   const month = elements.find(({ payload }) => payload.grid?.calendar === 'month');
   const [across, down] = [month.payload.width / 7, month.payload.height / 5];
@@ -35,7 +38,7 @@ test('a tap on a day of the month calendar writes in that day', { tag }, async (
   await entry.fill('Dentist at ten');
   await button(page, 'Finish').tap();
 
-  const added = async () => (await savedElements(account, pageIds[0])).slice(elements.length);
+  const added = async () => (await savedElements(account, pageId)).slice(elements.length);
   await expect.poll(added).toMatchObject([{ payload: { text: 'Dentist at ten' } }]);
   const [{ x, y, payload }] = await added();
   expect(Math.abs(x - month.x) + payload.width / 2).toBeLessThan(across / 2);
@@ -90,5 +93,39 @@ test(
     await tapAll(page, /^Habits/, 'Import here');
     await expect(page).toHaveURL(/journal/);
     expect(await pagesOnServer(account, page.url().split('/').at(-1))).toHaveLength(1);
+  },
+);
+
+test('a fingertip ticks a day of the habit tracker without zooming', { tag }, async ({ account, device }) => {
+  const { pageId, elements } = await seedTemplate(account, 'habit-tracker');
+  const page = await device();
+  await openEditor(page, pageId);
+  const days = elements.find(({ payload }) => payload.grid?.mark);
+  const { x, y } = (await pagePoints(page))(days.x, days.y);
+  const ticked = async () =>
+    (await savedElements(account, pageId)).flatMap(({ ticks }) =>
+      ticks.map((cell) => days.payload.grid.labels[cell]),
+    );
+
+  await page.touchscreen.tap(x - 11, y - 11);
+  await expect.poll(ticked).toEqual(['17']);
+  await page.touchscreen.tap(x + 11, y + 11);
+  await expect.poll(ticked).toEqual([]);
+});
+
+test(
+  'a template’s tile is painted once, and shown from storage at the next launch',
+  { tag },
+  async ({ device }) => {
+    const page = await device();
+    await page.clock.setSystemTime('2026-03-10T12:00:00Z');
+    await page.goto('/collection');
+    const picture = page.getByTestId('template-page').first().locator('img');
+    await expect(picture).toBeVisible();
+
+    // The painter never arrives.
+    await page.route('**/*.wasm', () => undefined);
+    await page.reload();
+    await expect(picture).toBeVisible();
   },
 );

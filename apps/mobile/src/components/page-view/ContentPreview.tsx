@@ -10,9 +10,13 @@ import {
 } from './preview';
 import { inPreviewQueue } from './preview-queue';
 import { PreviewFrame, type PreviewLayout } from './PreviewFrame';
+import { keptPicture } from './thumbnails';
 import { usePreview } from './use-preview';
 
-type ContentPreviewProps = PreviewContent & PreviewLayout;
+interface ContentPreviewProps extends PreviewContent, PreviewLayout {
+  /** A template's id. Its latest picture then outlasts the launch. */
+  keptAs?: string;
+}
 
 const recent = new LRUCache<string, PaintedPreview>({
   max: 600,
@@ -29,7 +33,7 @@ function hashOf(element: PageElement): number {
 }
 
 /** A picture of content that is not stored on the device, such as a template or one layer of a page. */
-export function ContentPreview({ background, elements, ...layout }: ContentPreviewProps) {
+export function ContentPreview({ background, elements, keptAs, ...layout }: ContentPreviewProps) {
   const width = previewWidthFor(layout.width);
   const name = [width, JSON.stringify(background), ...elements.map(hashOf)].join();
   const isBlank = elements.length === 0;
@@ -38,9 +42,10 @@ export function ContentPreview({ background, elements, ...layout }: ContentPrevi
     name: isBlank ? null : name,
     subject: name,
     async paint(signal) {
-      const painted =
-        recent.get(name) ??
-        (await inPreviewQueue(signal, () => paintPreview({ background, elements }, width, signal)));
+      const paint = () => inPreviewQueue(signal, () => paintPreview({ background, elements }, width, signal));
+      const holder = background &&
+        keptAs && { id: keptAs, fingerprint: MurmurHash3(name).result(), elementCount: elements.length };
+      const painted = recent.get(name) ?? (await (holder ? keptPicture(holder, width, paint) : paint()));
       if (painted.errands.length === 0) recent.set(name, painted);
       return previewOf(painted);
     },

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { reportError } from '@/lib/crash-reports';
 import type { AppShelf } from '@/lib/shelf';
 import { deviceStore, fileShelf } from '@/stores/account';
-import { paintPreview, previewOf, type Preview } from './preview';
+import { paintPreview, previewOf, type PaintedPreview, type Preview } from './preview';
 import { inPreviewQueue } from './preview-queue';
 
 /** A page, an own template or, without paper, a scrap. */
@@ -58,6 +58,22 @@ export async function removeThumbnailsExcept(
     const holderId = /^thumb-(.{36})-/.exec(name)?.[1];
     if (holderId && !isKept(holderId)) await remove(shelf, name);
   }
+}
+
+/** A stored picture of a page that is not in the device store. Failing that, `paint` makes one to take its place. */
+export async function keptPicture(
+  holder: ThumbnailHolder,
+  width: number,
+  paint: () => Promise<PaintedPreview>,
+): Promise<PaintedPreview> {
+  const shelf = fileShelf();
+  const name = thumbnailName(holder, width);
+  const bytes = await shelf.read(name);
+  if (bytes) return { bytes, encoding: 'jpeg', errands: [] };
+  const painted = await paint();
+  if (painted.errands.length === 0)
+    await store(shelf, holder.id, width, name, painted.bytes).catch(reportError);
+  return painted;
 }
 
 /** Known without waiting, so that a thumbnail seen before is there in its first frame. */

@@ -10,6 +10,8 @@ interface FilledPageProps {
   page: TemplatePage;
   date: string;
   width: number;
+  /** The template's id, to store the picture under. */
+  keptAs?: string;
 }
 
 // A tile that scrolls back into view gets the same elements, whose picture is then known at once.
@@ -25,13 +27,14 @@ function filled(page: TemplatePage, date: string) {
 }
 
 /** A template's page as it would be on that date. */
-export function FilledPage({ page, date, width }: FilledPageProps) {
+export function FilledPage({ page, date, width, keptAs }: FilledPageProps) {
   return (
     <ContentPreview
       testID="template-page"
       background={page.background}
       elements={filled(page, date)}
       width={width}
+      keptAs={keptAs}
       style={styles.page}
     />
   );

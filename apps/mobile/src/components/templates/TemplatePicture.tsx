@@ -16,8 +16,13 @@ interface TemplatePictureProps {
   width: number;
 }
 
-export function TemplatePicture({ entry: { previewKey, paper }, page, date, width }: TemplatePictureProps) {
-  if (page) return <FilledPage page={page} date={date} width={width} />;
+export function TemplatePicture({
+  entry: { id, previewKey, paper },
+  page,
+  date,
+  width,
+}: TemplatePictureProps) {
+  if (page) return <FilledPage page={page} date={date} width={width} keptAs={id} />;
   return (
     <View
       aria-hidden
