@@ -1,4 +1,5 @@
 import { dailyJournalId } from '@junk-journal/rules';
+import { stopClock } from './support/clock';
 import { history, filledDay } from './support/days';
 import { button, expect, test } from './support/fixtures';
 import {
@@ -23,7 +24,7 @@ const pages = { tag: '@pages' };
 /** The clock stands still between the taps, so that they are a double tap however slow the machine is. */
 async function doubleTap(page, target) {
   const { x, y } = await restingCentre(target);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await stopClock(page);
   await page.touchscreen.tap(x, y);
   await page.clock.runFor(150);
   await page.touchscreen.tap(x, y);

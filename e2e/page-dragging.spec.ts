@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addingPages, dailyJournalId, pagesPlacedBy } from '@junk-journal/rules';
+import { stopClock } from './support/clock';
 import { filledDay, history } from './support/days';
 import { button, expect, test } from './support/fixtures';
 import {
@@ -91,7 +92,7 @@ test(
 
     // Time stands still, so that no hold can run out however slow the machine is.
     await page.clock.install();
-    await page.clock.pauseAt(Date.now() + 60_000);
+    await stopClock(page);
     await page.mouse.move(from.x, from.y);
     await page.mouse.down();
     await page.mouse.move(to.x, to.y, { steps: 4 });
@@ -133,7 +134,7 @@ test(
     expect((await gridOrder(page)).length).toBeLessThan(30);
 
     await page.clock.install();
-    await page.clock.pauseAt(Date.now() + 60_000);
+    await stopClock(page);
     await fingers.down({ x: 195, y: 600 });
     await fingers.moveTo([{ x: 195, y: 300 }]);
     await page.clock.runFor(1000);

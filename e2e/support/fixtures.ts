@@ -1,18 +1,35 @@
 import { test as base, expect } from '@playwright/test';
 import { createAccount } from './account';
 
+/** Runs in the page. A toast's 4 or 8 seconds can pass between two steps on a loaded machine, so it gets ten minutes. */
+function keepToasts() {
+  const patient =
+    (schedule) =>
+    (run, delay, ...rest) =>
+      schedule(run, delay === 4000 || delay === 8000 ? 600_000 : delay, ...rest);
+  let current = patient(globalThis.setTimeout);
+  // Playwright's clock puts in a timer of its own.
+  Object.defineProperty(globalThis, 'setTimeout', {
+    configurable: true,
+    get: () => current,
+    set: (schedule) => (current = patient(schedule)),
+  });
+}
+
 /**
  * `account` is new for each test. `device(options)` gives a page on a browser profile of its own, signed in to it
  * and not yet navigated, so that a test can seed the server or set the clock first. An uncaught error fails the test.
+ * A toast stays until it is replaced or dismissed, unless `toastsExpire` is set.
  */
 export const test = base.extend({
   account: async ({ baseURL }, provide) => provide(await createAccount(baseURL)),
   device: async ({ browser, account }, provide) => {
     const contexts = [];
     const uncaught = [];
-    await provide(async (options = {}) => {
+    await provide(async ({ toastsExpire = false, ...options } = {}) => {
       const context = await browser.newContext({ storageState: await account.storageState(), ...options });
       contexts.push(context);
+      if (!toastsExpire) await context.addInitScript(keepToasts);
       context.on('weberror', (error) => uncaught.push(error.error().stack));
       return context.newPage();
     });

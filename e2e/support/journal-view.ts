@@ -9,19 +9,11 @@ export const cell = (page, pageId) => page.locator(`#page-${pageId}`);
 export const carried = (page) => page.getByTestId('carried-pages');
 export const marker = (page) => page.getByTestId('position-marker');
 
-/** A toast with Undo goes after 8 s, which a sync on a loaded machine can outlast. */
-const keepUndoOffered = (page) =>
-  page.addInitScript(() => {
-    const schedule = globalThis.setTimeout;
-    globalThis.setTimeout = (run, delay, ...rest) => schedule(run, delay === 8000 ? 600_000 : delay, ...rest);
-  });
-
 /** Seeds a journal, and opens it on a new device. */
 export async function openJournal({ account, device }, drafts, { mode = 'Spreads', ...options } = {}) {
   const journal = journalOf(account.user.id, 'Lisbon', drafts);
   await account.seed(journal.edits);
   const page = await device(options);
-  await keepUndoOffered(page);
   await page.goto(`/journal/${journal.id}`);
   await expect(
     page.getByText(new RegExp(`^${drafts.length.toLocaleString('en-GB')} (of 30 )?pages?$`)),

@@ -27,6 +27,9 @@ const SIDES: Option<Side>[] = [
   { value: 'end', label: 'End' },
 ];
 
+/** Room for the longest of the tabs, so that choosing another moves nothing. */
+const HEIGHT = 660;
+
 export function AddPageSheet({ journal, onClose, ...first }: AddPageSheetProps) {
   const pages = usePagesOf(journal);
   const [side, setSide] = useState(first.side);
@@ -67,6 +70,7 @@ export function AddPageSheet({ journal, onClose, ...first }: AddPageSheetProps) 
   return (
     <Sheet
       title="Add pages"
+      height={HEIGHT}
       onClose={onClose}
       footer={
         <Button

@@ -1,5 +1,6 @@
 import type { Journal, Page } from '@junk-journal/records';
 import { View } from 'react-native';
+import { useToastsAtTop } from '@/components/ui';
 import { useMeasuredSize } from '@/lib/use-measured-size';
 import { END_OF_BOOK, FRONT_COVER, rememberPlace } from '@/stores/journal-place';
 import { themedStyles } from '@/theme';
@@ -26,6 +27,7 @@ const ROOM_FOR_STRIP = 460;
 export function BookMode({ journal, pages, index, view, closed, onTask, onAdd }: BookModeProps) {
   const styles = useStyles();
   const [size, onLayout] = useMeasuredSize();
+  useToastsAtTop();
   const pagesPerStop = view === 'close-up' ? 1 : 2;
   const stop = closed ? -1 : Math.floor(index / pagesPerStop);
   const openAt = (pageIndex: number) =>

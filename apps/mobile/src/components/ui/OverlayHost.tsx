@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { outOfReach } from '@/lib/out-of-reach';
 import { useOverlays } from './overlays';
-import { guardLastTap, noteTap } from './tap-guard';
+import { forgetTap, guardLastTap, noteTap } from './tap-guard';
 import { TapGuard } from './TapGuard';
 
 interface OverlayHostProps {
@@ -17,7 +17,7 @@ export function OverlayHost({ children }: OverlayHostProps) {
   const topId = overlays.findLast(([, overlay]) => overlay.path === path)?.[0];
   useLayoutEffect(guardLastTap, [path, topId]);
   return (
-    <View style={styles.app} onTouchEnd={noteTap}>
+    <View style={styles.app} onTouchStart={forgetTap} onTouchEnd={noteTap}>
       <View style={styles.app} {...outOfReach(topId !== undefined)}>
         {children}
       </View>

@@ -1,7 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { duration, radius, READING_WIDTH, shadow, space, themedStyles } from '@/theme';
@@ -13,6 +19,8 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** Takes most of the screen, and leaves scrolling and margins to its children: for a virtual list. */
   tall?: boolean;
+  /** Holds this height where the screen allows, for content that would otherwise move its own controls. */
+  height?: number;
   actions?: ReactNode;
   /** Stays in view under the content. */
   footer?: ReactNode;
@@ -20,14 +28,24 @@ export interface SheetPanelProps {
 }
 
 const RISE = 160;
+/** The content starts to show when the card is this near its place. */
+const NEARLY_UP = 40;
+/** iOS gives no touches to a view that is wholly clear. */
+const FAINTEST = 0.02;
 const DISMISS_DISTANCE = 90;
 const GLIDE = { duration: duration.calm, easing: Easing.out(Easing.cubic) };
 
-export function SheetPanel({ title, onClose, tall, actions, footer, children }: SheetPanelProps) {
+export function SheetPanel({ title, onClose, tall, height, actions, footer, children }: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue(RISE);
-  useEffect(() => drop.set(withTiming(0, GLIDE)), [drop]);
+  // Only the card rises. Its controls fade in where they will stay, so a tap cannot miss however late the frames come.
+  const toRise = useSharedValue(RISE);
+  useEffect(() => toRise.set(withTiming(0, GLIDE)), [toRise]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: toRise.get() }] }));
+  const fadingIn = useAnimatedStyle(() => ({
+    opacity: interpolate(toRise.get(), [0, NEARLY_UP], [1, FAINTEST], 'clamp'),
+  }));
+  const drop = useSharedValue(0);
   const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const pull = Gesture.Pan()
     .activeOffsetY(8)
@@ -45,45 +63,48 @@ export function SheetPanel({ title, onClose, tall, actions, footer, children }: 
       style={[
         styles.panel,
         tall && styles.tall,
-        { marginTop: insets.top + space.xxl, paddingBottom: insets.bottom },
+        { height, marginTop: insets.top + space.xxl, paddingBottom: insets.bottom },
         dropped,
       ]}
     >
-      <View style={styles.header}>
-        <GestureDetector gesture={pull}>
-          <View style={styles.grab}>
-            <Text role="heading" variant="heading" numberOfLines={1}>
-              {title}
-            </Text>
-          </View>
-        </GestureDetector>
-        {actions}
-        <IconButton icon="close" label="Close" colour="secondaryText" onPress={onClose} />
-      </View>
-      <View style={styles.grip} />
-      {tall ? (
-        <View style={styles.tall}>{children}</View>
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <Animated.View testID="sheet-card" style={[StyleSheet.absoluteFill, styles.card, rising]} />
+      <Animated.View style={[tall ? styles.tall : styles.fitted, fadingIn]}>
+        <View style={styles.header}>
+          <GestureDetector gesture={pull}>
+            <View style={styles.grab}>
+              <Text role="heading" variant="heading" numberOfLines={1}>
+                {title}
+              </Text>
+            </View>
+          </GestureDetector>
+          {actions}
+          <IconButton icon="close" label="Close" colour="secondaryText" onPress={onClose} />
+        </View>
+        <View style={styles.grip} />
+        {tall ? (
+          <View style={styles.tall}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
     </Animated.View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  panel: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    flexShrink: 1,
+  panel: { width: '100%', maxWidth: READING_WIDTH, flexShrink: 1 },
+  card: {
+    pointerEvents: 'none',
     backgroundColor: palette.card,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: shadow.lifted,
   },
   tall: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   header: { flexDirection: 'row', alignItems: 'center', paddingTop: space.md, paddingRight: space.sm },
   grab: { flex: 1, minHeight: 48, justifyContent: 'center', paddingLeft: space.lg, userSelect: 'none' },
   grip: {

@@ -6,7 +6,15 @@ import { useGuardedSpot } from './tap-guard';
 export function TapGuard() {
   const spot = useGuardedSpot((state) => state.spot);
   if (!spot) return null;
-  return <View aria-hidden collapsable={false} style={[styles.patch, { left: spot.x, top: spot.y }]} />;
+  return (
+    <View
+      aria-hidden
+      collapsable={false}
+      style={[styles.patch, { left: spot.x, top: spot.y }]}
+      // A browser aims its click anew when the finger lifts, by when the patch may have gone.
+      onTouchEnd={(event) => event.preventDefault()}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useKeyboardHeight } from '@/lib/keyboard-height';
 import { space } from '@/theme';
+import { useBusyFoot } from './toast-place';
 import { ToastBar } from './ToastBar';
 
 const CONFIG: ToastConfig = {
@@ -17,8 +18,9 @@ const HEADER_CLEARANCE = 56;
 export function Toasts() {
   const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
+  const isFootBusy = useBusyFoot((foot) => foot.claims > 0);
   // The foot of the editor is all tools.
-  const position = usePathname().startsWith('/page/') ? 'top' : 'bottom';
+  const position = usePathname().startsWith('/page/') || isFootBusy ? 'top' : 'bottom';
   return (
     <Toast
       config={CONFIG}

@@ -24,3 +24,4 @@ export * from './Slider';
 export * from './Stepper';
 export * from './Text';
 export * from './Touchable';
+export { useToastsAtTop } from './toast-place';

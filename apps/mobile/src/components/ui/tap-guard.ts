@@ -20,6 +20,11 @@ export function noteTap({ nativeEvent }: GestureResponderEvent): void {
   lastTap = touch && { x: touch.pageX, y: touch.pageY, at: performance.now() };
 }
 
+/** Call when a finger comes down: a patch laid under it now, for the tap before, would take its press. */
+export function forgetTap(): void {
+  lastTap = undefined;
+}
+
 /** Call when a tap has put something else under the finger, so that the rest of a double tap does not press it. */
 export function guardLastTap(): void {
   const spot = lastTap;
