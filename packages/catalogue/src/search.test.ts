@@ -19,6 +19,7 @@ test.each([
   ['washi, gingham', 'tape/gingham-rose'],
   ['doilies daisy', 'lace/daisy-doily'],
   ['pink flowers', 'pressed/pressed-cherry-blossom'],
+  ['flower', 'pressed/pressed-daisy'],
   ['pink tape', 'tape/gingham-rose'],
   ['xmas wreath', 'pressed/winter-wreath'],
   ['easter', 'animals/rabbit'],
@@ -26,6 +27,20 @@ test.each([
   ['letter q', 'letters/cut-out-q'],
 ])('"%s" puts %s among the first results', (query, slug) => {
   expect(slugs(query).slice(0, 10)).toContain(slug);
+});
+
+test('things that are named by a word lead, the plainest and the free ones first', () => {
+  const hearts = search('heart');
+  const leading = hearts.slice(0, 12);
+  expect(
+    leading.filter(({ name, isPremium }) => isPremium || !/^(heart \w+|\w+ hearts?)$/i.test(name)),
+  ).toEqual([]);
+  expect(leading.map(({ name }) => name)).toEqual(
+    expect.arrayContaining(['Watercolour heart', 'Heart doodle']),
+  );
+  const isNamed = hearts.map(({ name }) => /\bhearts?\b/i.test(name));
+  expect(isNamed.lastIndexOf(true)).toBe(isNamed.indexOf(false) - 1);
+  expect(['sun', 'stars', 'cat'].map((word) => search(word)[0].name)).toEqual(['Sun', 'Star', 'Cat']);
 });
 
 test('a word that matches brings no near misses, and every word must match', () => {

@@ -1,9 +1,9 @@
 import type { Asset, Template } from '@junk-journal/records';
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import MiniSearch, { type SearchOptions, type SearchResult } from 'minisearch';
 import { stemmer } from 'stemmer';
 import { categoryLabel } from './categories';
 
-export type Searchable = Pick<Asset, 'name' | 'tags'> & { category?: string };
+export type Searchable = Pick<Asset, 'name' | 'tags'> & Partial<Pick<Asset, 'category' | 'isPremium'>>;
 
 type WordQuery = SearchOptions & { queries: string[] };
 
@@ -52,9 +52,24 @@ const asTyped = (word: string): WordQuery => ({
   prefix: (form) => form === word,
 });
 
+/** All of "Pressed flowers" are flowers, but not all of "Hearts & moods" are hearts. */
+function isNamedBy(
+  { match }: SearchResult,
+  { category = '' }: Searchable,
+  words: readonly string[],
+): boolean {
+  const names = (field: string) =>
+    field === 'name' || (field === 'category' && !categoryLabel(category).includes('&'));
+  return words.every((word) => formsOf(word).some((form) => match[form]?.some(names)));
+}
+
+/** The fewer words a name has besides those asked for, the more it is that thing. Free ones lead among equals. */
+const plainestFirst = (a: Searchable, b: Searchable): number =>
+  a.name.split(' ').length - b.name.split(' ').length || Number(a.isPremium ?? 0) - Number(b.isPremium ?? 0);
+
 /**
- * A search that forgives case, accents, plurals and a typo. Every word must match, the best match comes first,
- * and an empty query gives all items in order.
+ * A search that forgives case, accents, plurals and a typo. Every word must match, items named by the words come
+ * first, and an empty query gives all items in order.
  */
 export function createAssetSearch<Item extends Searchable>(items: readonly Item[]): AssetSearch<Item> {
   const index = new MiniSearch({
@@ -92,7 +107,14 @@ export function createAssetSearch<Item extends Searchable>(items: readonly Item[
     const matching = (wordQuery: typeof asTyped) =>
       index.search({ combineWith: 'AND', queries: words.map(wordQuery) });
     const exact = matching(asTyped);
-    return (exact.length > 0 ? exact : matching(forgiving)).flatMap(({ id }) => items[Number(id)] ?? []);
+    const results = exact.length > 0 ? exact : matching(forgiving);
+    const found = results.flatMap((result) => {
+      const item = items[Number(result.id)];
+      return item ? { item, at: Number(result.id), isNamed: isNamedBy(result, item, words) } : [];
+    });
+    const named = found.filter(({ isNamed }) => isNamed);
+    named.sort((a, b) => plainestFirst(a.item, b.item) || a.at - b.at);
+    return [...named, ...found.filter(({ isNamed }) => !isNamed)].map(({ item }) => item);
   }
 
   return Object.assign(search, { indexMore });
