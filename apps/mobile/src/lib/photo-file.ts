@@ -1,5 +1,8 @@
 import type { Size } from '@junk-journal/canvas';
-import type { ImageManipulator } from 'expo-image-manipulator';
+
+export type PhotoFormat = 'jpeg' | 'png';
+
+export const JPEG_QUALITY = 0.88;
 
 /** A picture that the user handed over, at an address that does not last. */
 export interface PhotoFile {
@@ -10,6 +13,7 @@ export interface PhotoFile {
 
 /** A picture that is known to decode, with its upright size. */
 export interface OpenedPhoto extends Size {
-  source: Parameters<typeof ImageManipulator.manipulate>[0];
+  /** Its pixels alone, without the file's metadata. */
+  encode(size: Size, format: PhotoFormat): Promise<Uint8Array>;
   close(): void;
 }

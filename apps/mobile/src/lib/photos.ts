@@ -1,6 +1,7 @@
+import type { Size } from '@junk-journal/canvas';
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
-import type { OpenedPhoto, PhotoFile } from './photo-file';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { JPEG_QUALITY, type OpenedPhoto, type PhotoFile, type PhotoFormat } from './photo-file';
 
 export const readPhotoFile = (uri: string): Promise<Uint8Array> => new File(uri).bytes();
 
@@ -10,11 +11,26 @@ export function discardPhotoFile(uri: string): void {
   if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
 }
 
+async function encode(photo: ImageRef, size: Size, format: PhotoFormat): Promise<Uint8Array> {
+  const context = ImageManipulator.manipulate(photo);
+  if (size.width !== photo.width || size.height !== photo.height) context.resize(size);
+  const image = await context.renderAsync().finally(() => context.release());
+  const { uri } = await image
+    .saveAsync({ format: format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG, compress: JPEG_QUALITY })
+    .finally(() => image.release());
+  return readPhotoFile(uri).finally(() => discardPhotoFile(uri));
+}
+
 export async function openPhoto(uri: string): Promise<OpenedPhoto> {
   const context = ImageManipulator.manipulate(uri);
   try {
     const image = await context.renderAsync();
-    return { source: image, width: image.width, height: image.height, close: () => image.release() };
+    return {
+      width: image.width,
+      height: image.height,
+      encode: (size, format) => encode(image, size, format),
+      close: () => image.release(),
+    };
   } finally {
     context.release();
   }

@@ -1,4 +1,6 @@
-import type { OpenedPhoto, PhotoFile } from './photo-file';
+import type { Size } from '@junk-journal/canvas';
+import { JPEG_QUALITY, type OpenedPhoto, type PhotoFile, type PhotoFormat } from './photo-file';
+import { contextOf } from './pixels.web';
 
 const blobAt = async (uri: string) => (await fetch(uri)).blob();
 
@@ -7,12 +9,23 @@ export const readPhotoFile = async (uri: string): Promise<Uint8Array> =>
 
 export const discardPhotoFile = (uri: string): void => URL.revokeObjectURL(uri);
 
+// Not Expo's manipulator, which in a browser takes half a file for a whole one, and encodes every photo twice.
+async function encode(photo: ImageBitmap, size: Size, format: PhotoFormat): Promise<Uint8Array> {
+  const context = contextOf(size);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(photo, 0, 0, size.width, size.height);
+  const blob = await context.canvas.convertToBlob({ type: `image/${format}`, quality: JPEG_QUALITY });
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
 export async function openPhoto(uri: string): Promise<OpenedPhoto> {
-  // The manipulator loads through an <img>, which takes half a file for a whole one. This does not.
   const bitmap = await createImageBitmap(await blobAt(uri));
-  const { width, height } = bitmap;
-  bitmap.close();
-  return { source: uri, width, height, close() {} };
+  return {
+    width: bitmap.width,
+    height: bitmap.height,
+    encode: (size, format) => encode(bitmap, size, format),
+    close: () => bitmap.close(),
+  };
 }
 
 /** Reports files that are pasted or dropped anywhere on the window, until the returned function is called. */

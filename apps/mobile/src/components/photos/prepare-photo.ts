@@ -1,34 +1,35 @@
 import { scaleSize, type Size } from '@junk-journal/canvas';
 import { LIMITS } from '@junk-journal/records';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { imageMeta } from 'image-meta';
-import type { OpenedPhoto, PhotoFile } from '@/lib/photo-file';
-import { discardPhotoFile, openPhoto, readPhotoFile } from '@/lib/photos';
+import type { PhotoFile, PhotoFormat } from '@/lib/photo-file';
+import { openPhoto, readPhotoFile } from '@/lib/photos';
 
 const MAX_MEGABYTES = 100;
 const MAX_MEGAPIXELS = 120;
-const JPEG_QUALITY = 0.88;
 const BROKEN = 'is damaged or incomplete';
 
 interface Format {
   /** How its files begin. Names and declared types are often wrong. */
   start: RegExp;
   /** Whatever may have clear parts is kept as a PNG. */
-  savedAs: SaveFormat;
+  savedAs: PhotoFormat;
   /** Why a file of it would not decode. */
   problem: string;
 }
 
 const FORMATS: Format[] = [
-  { start: /^\xff\xd8/, savedAs: SaveFormat.JPEG, problem: BROKEN },
-  { start: /^(\x89PNG|GIF8|RIFF.{4}WEBP)/s, savedAs: SaveFormat.PNG, problem: BROKEN },
+  { start: /^\xff\xd8/, savedAs: 'jpeg', problem: BROKEN },
+  { start: /^(\x89PNG|GIF8|RIFF.{4}WEBP)/s, savedAs: 'png', problem: BROKEN },
   {
     start: /^.{4}ftyp(hei|hev|mif1)/s,
-    savedAs: SaveFormat.JPEG,
+    savedAs: 'jpeg',
     problem: 'is a HEIC photo, which cannot be opened here. Save it as a JPEG first',
   },
 ];
-const OTHER_FORMAT = { savedAs: SaveFormat.PNG, problem: 'is not a JPEG, PNG, WebP or GIF picture' };
+const OTHER_FORMAT: Omit<Format, 'start'> = {
+  savedAs: 'png',
+  problem: 'is not a JPEG, PNG, WebP or GIF picture',
+};
 
 /** Its message continues a sentence that begins with the file's name. */
 export class UnusablePhoto extends Error {}
@@ -58,20 +59,12 @@ async function formatOf(file: PhotoFile): Promise<Omit<Format, 'start'>> {
   return FORMATS.find(({ start }) => start.test(beginning)) ?? OTHER_FORMAT;
 }
 
-async function encode(photo: OpenedPhoto, format: SaveFormat): Promise<PreparedPhoto> {
-  const context = ImageManipulator.manipulate(photo.source);
-  const shrink = LIMITS.imageLongEdge / Math.max(photo.width, photo.height);
-  if (shrink < 1) {
-    const { width, height } = scaleSize(photo, shrink);
-    context.resize({ width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) });
-  }
-  const image = await context.renderAsync().finally(() => context.release());
-  const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY }).finally(() => {
-    // In a browser, the rendered image has an address of its own.
-    if ('uri' in image) discardPhotoFile(String(image.uri));
-    image.release();
-  });
-  return { width, height, bytes: await readPhotoFile(uri).finally(() => discardPhotoFile(uri)) };
+function withinLimit(photo: Size): Size {
+  const { width, height } = scaleSize(
+    photo,
+    Math.min(1, LIMITS.imageLongEdge / Math.max(photo.width, photo.height)),
+  );
+  return { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
 }
 
 /** Encodes a picture afresh: upright, within the size limit, and without its location or other metadata. */
@@ -80,5 +73,6 @@ export async function preparePhoto(file: PhotoFile): Promise<PreparedPhoto> {
   const photo = await openPhoto(file.uri).catch(() => {
     throw new UnusablePhoto(format.problem);
   });
-  return encode(photo, format.savedAs).finally(photo.close);
+  const size = withinLimit(photo);
+  return { ...size, bytes: await photo.encode(size, format.savedAs).finally(photo.close) };
 }
