@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Sheet, Text } from '@/components/ui';
 import { counted } from '@/lib/counted';
+import { useBackKey } from '@/lib/use-back-key';
 import { removeFromLibrary, type LibraryItem } from '@/stores/library';
 import { space } from '@/theme';
 import { ActionBar } from './ActionBar';
@@ -17,6 +18,7 @@ interface SelectionBarProps {
 
 export function SelectionBar({ selected, placeLabel, onPlace, onSelectAll, onDone }: SelectionBarProps) {
   const [isFiling, setIsFiling] = useState(false);
+  useBackKey(onDone);
   const disabled = selected.length === 0;
   const remove = () => {
     removeFromLibrary(selected);

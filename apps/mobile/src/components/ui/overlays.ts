@@ -1,8 +1,7 @@
-import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
-import { takeBackKey } from '@/lib/back-key';
+import { useBackKey } from '@/lib/use-back-key';
 
 interface Overlay {
   content: ReactNode;
@@ -22,12 +21,9 @@ function setOverlay(id: string, overlay?: Overlay): void {
 /** Shows `content` over the whole app while the caller is mounted. It has no navigation context: use `router`. */
 export function useOverlay(content: ReactNode, onDismiss: () => void): void {
   const id = useId();
-  const currentPath = usePathname();
-  const [path] = useState(currentPath);
-  const dismiss = useEffectEvent(onDismiss);
+  const path = useBackKey(onDismiss);
   // A keyboard that is already up would hide it, and type into the field beneath.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => setOverlay(id, { content, path }), [id, content, path]);
   useLayoutEffect(() => () => setOverlay(id), [id]);
-  useEffect(() => (path === currentPath ? takeBackKey(() => dismiss()) : undefined), [path, currentPath]);
 }
