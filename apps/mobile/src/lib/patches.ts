@@ -1,7 +1,18 @@
-import { isOpaque, SK, withSurface, type Box, type Patch, type Size } from '@junk-journal/canvas';
+import {
+  isOpaque,
+  SK,
+  withSurface,
+  type Box,
+  type Patch,
+  type PictureSource,
+  type Size,
+} from '@junk-journal/canvas';
 import type { SkSurface } from '@shopify/react-native-skia';
 import { loadPainter } from './painter';
+import { keepPicture, readPicture } from './pictures-shelf';
 import { decodePicture, encodeSurface, rasterOf, type Raster } from './raster';
+
+export const WHOLE: Box = { x: 0, y: 0, width: 1, height: 1 };
 
 const formatOf = ({ width, height }: Size) => ({
   width,
@@ -11,7 +22,10 @@ const formatOf = ({ width, height }: Size) => ({
 });
 
 /** The pixels of part of a picture, given in shares of its size. They are never enlarged to `longEdge`. */
-export async function decodePatch(bytes: Uint8Array, shares: Box, longEdge: number): Promise<Patch> {
+export async function readPatch(source: PictureSource, shares: Box, longEdge: number): Promise<Patch> {
+  await keepPicture(source);
+  const bytes = await readPicture(source);
+  if (!bytes) throw new Error('This picture has not reached this device yet. Connect, and try again.');
   const { skia } = await loadPainter();
   const picture = await decodePicture(skia, bytes, {
     width: longEdge / shares.width,

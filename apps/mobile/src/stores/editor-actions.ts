@@ -92,9 +92,6 @@ export function setTool(tool: EditorTool): void {
   useEditor.setState({ tool });
 }
 
-export const setBrush = (settings: Partial<BrushSettings>): void =>
-  useEditor.setState(({ brush }) => ({ brush: { ...brush, ...settings } }));
-
 export const setEraserSize = (eraserSize: number): void => useEditor.setState({ eraserSize });
 
 /** Adds copies on top, shifted, and selects them. */

@@ -1,12 +1,14 @@
 import { PAGE_BOX, withEdits, type InkStyle, type Box } from '@junk-journal/canvas';
 import type { Background, ElementOf, Page, PageElement } from '@junk-journal/records';
-import type { Edit } from '@junk-journal/rules';
+import { DEFAULT_PAPER, type Edit } from '@junk-journal/rules';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { deviceStore, useJournals } from './account';
 
 export type EditorTool = 'select' | 'draw' | 'erase';
-export type BrushSettings = Omit<InkStyle, 'seed'>;
+export type Ink = Omit<InkStyle, 'seed'>;
+/** A brush keeps a second colour for dark pages. */
+export type BrushSettings = Ink & { colourOnDark?: string };
 
 export interface EditorState {
   /** Empty while no page is open. */
@@ -21,6 +23,8 @@ export interface EditorState {
   /** Shown, not saved. */
   previewed: readonly Edit[] | null;
   brush: BrushSettings;
+  /** The colour that new ink and words must show on. */
+  ground: string;
   /** The eraser's width, in page units. */
   eraserSize: number;
   canUndo: boolean;
@@ -46,6 +50,7 @@ export const useEditor = create<EditorState>(() => ({
   editingTextId: null,
   draft: null,
   brush: DEFAULT_BRUSH,
+  ground: DEFAULT_PAPER.colour,
   eraserSize: 40,
   canUndo: false,
   canRedo: false,

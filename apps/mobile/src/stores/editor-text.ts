@@ -1,14 +1,6 @@
 import { freeSpotForText, resizedText, type DayRoom } from '@junk-journal/canvas';
 import type { ElementOf, PageElement, TextPayload } from '@junk-journal/records';
-import {
-  adding,
-  changing,
-  DEFAULT_PAPER,
-  freshElement,
-  removing,
-  zAbove,
-  type Edit,
-} from '@junk-journal/rules';
+import { adding, changing, freshElement, removing, zAbove, type Edit } from '@junk-journal/rules';
 import { dequal } from 'dequal/lite';
 import { legibleOn } from '@/components/pickers/legible';
 import { reportError } from '@/lib/crash-reports';
@@ -131,11 +123,10 @@ function beginTyping(draft: TextElement, original: TextElement | null, isFitted 
 /** Opens a new text for typing, in the style of the last one. It is saved once it has words. */
 export function startText(payload: Partial<TextPayload> = {}): void {
   finishText();
-  const { pageId, inView } = useEditor.getState();
+  const { pageId, inView, ground } = useEditor.getState();
   if (!pageId || !hasRoomFor(1)) return;
   const style = { ...FIRST_STYLE, ...readNote<TextStyle>(STYLE_NOTE), ...payload };
-  const paper = deviceStore().snapshot.tables.page.get(pageId)?.background ?? DEFAULT_PAPER;
-  style.colour = payload.colour ?? legibleOn(style.backing ?? paper.colour, style.colour);
+  style.colour = payload.colour ?? legibleOn(style.backing ?? ground, style.colour);
   const blank = { text: '', hugsText: true, width: style.size, height: style.size * 1.3, ...style };
   const spot = freeSpotForText(pageElements(), inView, blank.height);
   const draft = freshElement(

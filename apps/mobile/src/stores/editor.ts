@@ -1,4 +1,5 @@
 export * from './editor-actions';
+export * from './editor-brush';
 export { hasRoomFor } from './editor-history';
 export * from './editor-selection';
 export {
@@ -11,7 +12,6 @@ export {
   useEditorPage,
   usePageElements,
   useSelectedElements,
-  type BrushSettings,
   type EditorState,
   type EditorTool,
 } from './editor-state';

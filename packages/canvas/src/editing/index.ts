@@ -1,4 +1,6 @@
 export * from './arrange';
+export * from './backdrop';
+export * from './deal';
 export * from './erase';
 export * from './frame';
 export * from './history';

@@ -1,8 +1,10 @@
+import { colord } from 'colord';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { coloursIn, PALETTE_NAMES, type PaletteName } from './colour-palettes';
 import { ColourSheet } from './ColourSheet';
+import { legibleOn } from './legible';
 import { recentColours, rememberColour } from './recent-colours';
 import { Swatch } from './Swatch';
 
@@ -11,6 +13,8 @@ export interface ColourPickerProps {
   value: string | null;
   /** The palette that the row starts with. */
   lead?: PaletteName;
+  /** What the colour goes on. The row then starts with colours that show there. */
+  ground?: string;
   onChange: (colour: string) => void;
   /** While a finger moves over the spectrum. */
   onPreview?: (colour: string) => void;
@@ -24,7 +28,8 @@ const RECENT_IN_ROW = 2;
 export function ColourPicker({
   label = 'Colour',
   value,
-  lead = 'Inks',
+  ground,
+  lead = ground && colord(ground).isDark() ? 'Pastels' : 'Inks',
   onChange,
   onPreview,
   onClear,
@@ -32,7 +37,10 @@ export function ColourPicker({
   const [isOpen, setOpen] = useState(false);
   const current = value?.toLowerCase() ?? null;
   // Fixed as the row appears, so that no swatch moves from under the finger.
-  const [first] = useState(() => [...(current ? [current] : []), ...recentColours().slice(0, RECENT_IN_ROW)]);
+  const [first] = useState(() => {
+    const recent = recentColours().filter((colour) => !ground || legibleOn(ground, colour) === colour);
+    return [...(current ? [current] : []), ...recent.slice(0, RECENT_IN_ROW)];
+  });
   const offered = [...new Set([...first, ...[lead, ...PALETTE_NAMES].flatMap(coloursIn)])];
   const colours = current && !offered.includes(current) ? [current, ...offered] : offered;
 

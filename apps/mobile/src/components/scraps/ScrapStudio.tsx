@@ -17,13 +17,14 @@ import {
   Text,
   type Option,
 } from '@/components/ui';
+import { WHOLE } from '@/lib/patches';
 import { counted } from '@/lib/counted';
 import { messageOf } from '@/lib/message-of';
 import { deviceStore } from '@/stores/account';
 import { keepScraps, liveScrap, scrapIdOf } from '@/stores/scraps';
 import { space, TOUCH_TARGET } from '@/theme';
 import { CutStage } from './CutStage';
-import { makeScraps, WHOLE } from './make-scraps';
+import { makeScraps } from './make-scraps';
 import { useCutting } from './use-cutting';
 
 interface ScrapStudioProps {

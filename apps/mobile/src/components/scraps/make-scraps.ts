@@ -8,12 +8,10 @@ import {
   withScrapEdge,
   type Box,
   type Cut,
-  type Patch,
   type ScrapEdge,
 } from '@junk-journal/canvas';
 import type { ElementContent } from '@junk-journal/records';
-import { decodePatch, encodePatch } from '@/lib/patches';
-import { keepPicture, readPicture } from '@/lib/pictures-shelf';
+import { encodePatch, readPatch, WHOLE } from '@/lib/patches';
 import { deviceStore } from '@/stores/account';
 
 export interface Recipe {
@@ -23,8 +21,6 @@ export interface Recipe {
   edge: ScrapEdge;
 }
 
-export const WHOLE: Box = { x: 0, y: 0, width: 1, height: 1 };
-
 /** About as large as a page is exported at 1x, and few enough pixels to cut in a moment on a phone. */
 const SCRAP_EDGE = 1400;
 /** In page units: a scrap's long side, and that of the sheet which stickers are split from. */
@@ -32,12 +28,6 @@ const SCRAP_SIDE = 600;
 const SHEET_SIDE = 1400;
 
 export const seedOf = (imageKey: string): number => parseInt(imageKey.slice(0, 6), 16);
-
-export async function readPatch(imageKey: string, crop: Box, longEdge: number): Promise<Patch> {
-  const bytes = (await keepPicture({ imageKey })) && (await readPicture({ imageKey }));
-  if (!bytes) throw new Error('This picture has not reached this device yet. Connect, and try again.');
-  return decodePatch(bytes, crop, longEdge);
-}
 
 /** Crops to a traced outline first, so that a small thing in a large photo keeps its detail. */
 function closedIn(recipe: Recipe): Recipe {
@@ -68,7 +58,7 @@ export async function makeScraps(
 ): Promise<ElementContent[]> {
   const { pictures } = deviceStore();
   const { crop, cut, edge } = closedIn(recipe);
-  const whole = cutOut(await readPatch(imageKey, crop, SCRAP_EDGE), cut);
+  const whole = cutOut(await readPatch({ imageKey }, crop, SCRAP_EDGE), cut);
   if (!whole) throw new Error('Nothing is left of the picture. Lower the tolerance, or trace it again.');
   const unitsPerPixel = (split ? SHEET_SIDE : SCRAP_SIDE) / Math.max(whole.width, whole.height);
   const contents: ElementContent[] = [];

@@ -11,7 +11,8 @@ import {
 } from '@junk-journal/canvas';
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { readPatch, seedOf, WHOLE, type Recipe } from './make-scraps';
+import { readPatch, WHOLE } from '@/lib/patches';
+import { seedOf, type Recipe } from './make-scraps';
 
 interface Choices {
   crop: Box;
@@ -31,7 +32,7 @@ export function useCutting(imageKey: string) {
   const [{ crop, edge, outline, ...chosen }, setChoices] = useState<Choices>({ crop: WHOLE, edge: 'plain' });
   const { data: picture, error } = useQuery({
     queryKey: ['cutting', imageKey, crop],
-    queryFn: () => readPatch(imageKey, crop, PREVIEW_EDGE),
+    queryFn: () => readPatch({ imageKey }, crop, PREVIEW_EDGE),
     structuralSharing: false,
     staleTime: Infinity,
     gcTime: 0,

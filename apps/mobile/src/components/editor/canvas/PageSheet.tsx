@@ -4,8 +4,8 @@ import { useLayoutEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Paper } from '@/components/page-view';
-import { paperOf, useEditor } from '@/stores/editor';
-import { onPaper, shadow } from '@/theme';
+import { inkOf, paperOf, useEditor } from '@/stores/editor';
+import { onPaper, shadow, themedStyles } from '@/theme';
 import type { CanvasDisplay } from './canvas-display';
 import { LayerStack } from './LayerStack';
 import { PageSpace } from './PageSpace';
@@ -19,9 +19,10 @@ interface PageSheetProps {
 
 /** The page: its stored picture at once, then its layers. */
 export function PageSheet({ page, display: { live, scene: painter, traces }, restingScale }: PageSheetProps) {
+  const styles = useStyles();
   const scene = useStore(painter.shown);
   const background = useEditor((editor) => paperOf(page, editor.previewed));
-  const brush = useEditor((editor) => editor.brush.brush);
+  const brush = useEditor((editor) => inkOf(editor).brush);
   // In the same frame as the layers that took them in, so that ink neither blinks nor doubles.
   useLayoutEffect(() => traces.settle(scene?.traceCount ?? 0), [traces, scene]);
 
@@ -45,4 +46,7 @@ export function PageSheet({ page, display: { live, scene: painter, traces }, res
   );
 }
 
-const styles = StyleSheet.create({ sheet: { boxShadow: shadow.page } });
+// The ring shows where a dark page ends on a dark desk.
+const useStyles = themedStyles((palette) => ({
+  sheet: { boxShadow: `0 0 0 1px ${palette.border}, ${shadow.page}` },
+}));

@@ -28,6 +28,7 @@ import { newId } from '@/lib/ids';
 import { pictureAlphaAt } from '@/lib/pictures';
 import { deviceStore } from '@/stores/account';
 import {
+  inkOf,
   elementById,
   finishText,
   hasRoomFor,
@@ -142,10 +143,11 @@ export class CanvasDriver {
   private begin(extendsSelection: boolean): Session {
     const { display } = this;
     display.freeze();
-    const { tool, brush, eraserSize, selectedIds, editingTextId } = useEditor.getState();
+    const { tool, eraserSize, selectedIds, editingTextId } = useEditor.getState();
+    const ink = inkOf(useEditor.getState());
     const elements = pageElements();
     const seed =
-      inkToJoin(elements, this.lastInkId, brush)?.payload.seed ?? Math.floor(Math.random() * 2 ** 31);
+      inkToJoin(elements, this.lastInkId, ink)?.payload.seed ?? Math.floor(Math.random() * 2 ** 31);
     const stage: Stage = {
       elements,
       selectedIds: editingTextId ? [] : selectedIds,
@@ -162,7 +164,7 @@ export class CanvasDriver {
       tool,
       eraserSize,
       stage,
-      ink: { ...brush, seed },
+      ink: { ...ink, seed },
       extendsSelection,
       releasePreviews: holdPreviews(),
     };

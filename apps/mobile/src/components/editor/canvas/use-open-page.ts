@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useLayoutEffect } from 'react';
 import { useElements, useJournals } from '@/stores/account';
 import { closeEditor, finishText, openEditor, showClipboard, useEditor } from '@/stores/editor';
+import { useGround } from './use-ground';
 
 /** Makes a page the editor's for as long as the caller is mounted. */
 export function useOpenPage(pageId: string): { page: Page | undefined; isInBin: boolean } {
@@ -13,6 +14,7 @@ export function useOpenPage(pageId: string): { page: Page | undefined; isInBin: 
   const isFocused = useIsFocused();
   const isOpen = useEditor((editor) => editor.pageId === pageId);
   useElements(pageId);
+  useGround(page, isOpen);
 
   // Another editor can open above this one, as from a reminder, and takes the store while it is there.
   useLayoutEffect(() => {

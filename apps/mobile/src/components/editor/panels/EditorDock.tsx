@@ -4,6 +4,7 @@ import { AssetBrowser } from '@/components/assets/AssetBrowser';
 import { addPhotoFiles, addPhotos } from '@/components/photos/add-photos';
 import { PhotoSourceMenu } from '@/components/photos/PhotoSourceMenu';
 import { watchHandedFiles } from '@/lib/photos';
+import { useAssetBrowser } from '@/stores/asset-browser';
 import { finishText, select, setTool, startText, useEditor, type EditorState } from '@/stores/editor';
 import { DrawInspector } from './inspectors/DrawInspector';
 import { PaperInspector } from './inspectors/PaperInspector';
@@ -35,6 +36,11 @@ export function EditorDock() {
     setSheet(next);
   }
 
+  function browseImages({ fillPage }: { fillPage: boolean }): void {
+    useAssetBrowser.setState({ imagesFillPage: fillPage });
+    setSheet('images');
+  }
+
   function togglePaper(): void {
     select([]);
     setTool('select');
@@ -58,7 +64,13 @@ export function EditorDock() {
         onPress={(tool) => actions[tool]()}
       />
       <Tray isTyping={isTyping}>
-        {isDrawing ? <DrawInspector /> : isPapering ? <PaperInspector /> : <SelectionInspector />}
+        {isDrawing ? (
+          <DrawInspector />
+        ) : isPapering ? (
+          <PaperInspector onChoosePicture={() => browseImages({ fillPage: true })} />
+        ) : (
+          <SelectionInspector />
+        )}
       </Tray>
       {sheet === 'layers' && <LayersSheet onClose={close} />}
       {sheet === 'photos' && (
@@ -67,7 +79,7 @@ export function EditorDock() {
           more={{
             label: 'Browse papers and pictures',
             icon: 'albums-outline',
-            onPress: () => setSheet('images'),
+            onPress: () => browseImages({ fillPage: false }),
           }}
           onChoose={addPhotos}
           onClose={close}

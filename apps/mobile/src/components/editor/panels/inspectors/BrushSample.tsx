@@ -9,6 +9,7 @@ interface BrushSampleProps {
   brush: Brush;
   colour: string;
   size: number;
+  opacity: number;
   paper: string;
 }
 
@@ -20,7 +21,7 @@ const SWASH = Array.from({ length: STEPS + 1 }, (_, step): StrokePoint => {
 
 /** A swash from the real brush, on the page's own paper. */
 export const BrushSample = memo(function BrushSample({ paper, ...ink }: BrushSampleProps) {
-  const payload = { ...ink, opacity: 1, points: SWASH, breaks: [], seed: 7 };
+  const payload = { ...ink, points: SWASH, breaks: [], seed: 7 };
   const swash = freshElement({ kind: 'stroke', payload }, { id: ink.brush, pageId: '' });
   return (
     <View style={[styles.scrap, { backgroundColor: paper }]}>

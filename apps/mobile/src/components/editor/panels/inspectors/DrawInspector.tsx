@@ -1,11 +1,21 @@
 import { BRUSHES, type Brush } from '@junk-journal/records';
-import { DEFAULT_PAPER, isPremiumBrush } from '@junk-journal/rules';
+import { isPremiumBrush } from '@junk-journal/rules';
+import { useEffect, useRef } from 'react';
 import { SampleChoice } from '@/components/pickers/SampleChoice';
 import { ToolButton } from '@/components/pickers/ToolButton';
 import { openPaywall } from '@/lib/navigation';
-import { setBrush, setEraserSize, setTool, useEditor, useEditorPage } from '@/stores/editor';
+import {
+  inkOf,
+  pickUpBrush,
+  setBrush,
+  setBrushColour,
+  setEraserSize,
+  setTool,
+  settingsOf,
+  useEditor,
+} from '@/stores/editor';
 import { usePremium } from '@/stores/session';
-import { BRUSH_LABELS, pickUpBrush, settingsOf } from './brushes';
+import { BRUSH_LABELS } from './brushes';
 import { BrushSample } from './BrushSample';
 import { EraserIcon } from './EraserIcon';
 import { BRUSH_SIZES } from './ink-properties';
@@ -16,18 +26,26 @@ export function DrawInspector() {
   const inHand = useEditor((editor) => editor.brush);
   const eraserSize = useEditor((editor) => editor.eraserSize);
   const isErasing = useEditor(({ tool }) => tool === 'erase');
-  const paper = (useEditorPage()?.background ?? DEFAULT_PAPER).colour;
+  const ground = useEditor((editor) => editor.ground);
   const premium = usePremium();
   const isLocked = (brush: Brush) => isPremiumBrush(brush) && !premium;
 
   const options = BRUSHES.map((brush) => {
-    const { colour, size } = brush === inHand.brush ? inHand : settingsOf(brush);
-    const sample = <BrushSample brush={brush} colour={colour} size={size} paper={paper} />;
+    const ink = inkOf({ brush: brush === inHand.brush ? inHand : settingsOf(brush), ground });
+    const sample = <BrushSample {...ink} paper={ground} />;
     return { value: brush, label: BRUSH_LABELS[brush], locked: isLocked(brush), sample };
   });
 
+  // The brush that led to the Paywall is in hand on the way back from buying.
+  const wanted = useRef<Brush>(null);
+  useEffect(() => {
+    if (premium && wanted.current) pickUpBrush(wanted.current);
+    wanted.current = null;
+  }, [premium]);
+
   function choose(choice: Brush): void {
-    if (isLocked(choice)) openPaywall('brush');
+    wanted.current = isLocked(choice) ? choice : null;
+    if (wanted.current) openPaywall('brush');
     else pickUpBrush(choice);
   }
 
@@ -35,11 +53,12 @@ export function DrawInspector() {
     colourProperty(
       'Colour',
       {
-        value: inHand.colour,
-        lead: inHand.brush === 'highlighter' ? 'Brights' : 'Inks',
-        onChange: (colour) => setBrush({ colour }),
+        value: inkOf({ brush: inHand, ground }).colour,
+        lead: inHand.brush === 'highlighter' ? 'Brights' : undefined,
+        ground,
+        onChange: setBrushColour,
       },
-      inHand.brush,
+      `${inHand.brush} ${ground}`,
     ),
     sliderProperty('Size', 'resize-outline', {
       value: inHand.size,

@@ -12,7 +12,6 @@ import {
   perform,
   preview,
   useEditor,
-  useEditorPage,
   useSelectedElements,
 } from '@/stores/editor';
 import { IdleHint } from './IdleHint';
@@ -27,20 +26,20 @@ import { textProperties } from './text-properties';
 
 export function SelectionInspector() {
   const selected = useSelectedElements();
-  const paper = useEditorPage()?.background.colour;
+  const ground = useEditor((editor) => editor.ground);
   const isTyping = useEditor(({ editingTextId }) => editingTextId !== null);
   const [sheet, setSheet] = useState<PhotoSheet>();
   const [first] = selected;
-  if (!first || !paper) return <IdleHint />;
+  if (!first) return <IdleHint />;
 
   const isAlone = selected.length === 1;
   const isLocked = selected.some(({ locked }) => locked);
   const close = () => setSheet(undefined);
 
-  function ownProperties(element: PageElement, paper: string): (Property | false)[] {
+  function ownProperties(element: PageElement): (Property | false)[] {
     switch (element.kind) {
       case 'text':
-        return textProperties(element, { paper, canEdit: isAlone && !isTyping });
+        return textProperties(element, { ground, canEdit: isAlone && !isTyping });
       case 'shape':
         return shapeProperties(element.payload);
       case 'stroke':
@@ -54,7 +53,7 @@ export function SelectionInspector() {
 
   // The key starts the controls afresh for each selection.
   const key = selected.map(({ id }) => id).join();
-  const own = selected.every(({ kind }) => kind === first.kind) ? ownProperties(first, paper) : [];
+  const own = selected.every(({ kind }) => kind === first.kind) ? ownProperties(first) : [];
   if (isTyping) {
     const finish = <ToolButton label="Finish" icon="checkmark" colour="primaryStrong" onPress={finishText} />;
     return <Inspector key={`typing ${key}`} label="Text style" properties={own} pinned={finish} />;

@@ -28,19 +28,19 @@ const setHugging = restyle('text', (hugsText: boolean) => ({ hugsText }));
 
 export function textProperties(
   element: ElementOf<'text'>,
-  { paper, canEdit }: { paper: string; canEdit: boolean },
+  { ground, canEdit }: { ground: string; canEdit: boolean },
 ): (Property | false)[] {
   const { id, payload: text } = element;
   const setBacking = restyle('text', (backing: string | null, { colour }) => ({
     backing,
-    colour: legibleOn(backing ?? paper, colour),
+    colour: legibleOn(backing ?? ground, colour),
   }));
   const alignments = ALIGNMENTS.map((option) => ({ ...option, sample: <AlignIcon align={option.value} /> }));
   return [
     canEdit && { label: 'Edit', icon: 'create-outline', onPress: () => editText(id) },
     { label: 'Font', icon: 'text', control: <FontChoice value={text.font} onChange={setFont.onChange} /> },
     sliderProperty('Size', 'resize-outline', { value: text.size, min: 16, max: 240, ...setSize }),
-    colourProperty('Colour', { value: text.colour, ...setColour }),
+    colourProperty('Colour', { value: text.colour, ground: text.backing ?? ground, ...setColour }),
     (text.text === '' || text.dateField !== undefined) && {
       label: 'Date',
       icon: 'calendar-outline',
