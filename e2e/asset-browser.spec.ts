@@ -66,6 +66,11 @@ test(
     await choose(browser, 'Recent');
     await expect.poll(() => tileNames(browser)).toEqual([ticket.name]);
 
+    await button(browser, 'All categories').tap();
+    await choose(sheet(page, 'All categories'), 'Doodles');
+    await expect(browser.getByRole('radio', { name: 'Doodles', checked: true })).toBeInViewport();
+    await expect.poll(async () => (await tileNames(browser))[0]).toMatch(/doodle/);
+
     await choose(browser, 'Washi tape');
     const tapes = served.filter(({ category }) => category === 'tape');
     await expect.poll(async () => (await tileNames(browser)).length).toBeGreaterThan(9);

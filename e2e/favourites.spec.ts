@@ -228,6 +228,34 @@ test('folders, names, tags, search, sorting and selecting several', { tag }, asy
   await expect.poll(() => tileNames(other)).toEqual(['Birch', 'Elm <b>']);
 });
 
+test(
+  'items sent one after another stay put in the list, and lie apart on the page',
+  { tag },
+  async ({ account, device }) => {
+    const names = ['Alder', 'Birch', 'Cedar'];
+    await account.seed(
+      names.flatMap((name, at) =>
+        componentEdits(account, { name, createdAt: `2027-01-0${3 - at}T09:00:00.000Z` }),
+      ),
+    );
+    const page = await openAt(device, '/favourites');
+    for (const name of ['Birch', 'Cedar']) await send(page, name);
+    await expect.poll(() => savedElements(account, todaysPageId(account))).toHaveLength(2);
+    const [first, second] = await savedElements(account, todaysPageId(account));
+    expect(Math.abs(first.x - second.x) >= 240 || Math.abs(first.y - second.y) >= 180).toBe(true);
+    expect(await tileNames(page)).toEqual(names);
+
+    // Escape is the browser's Back key.
+    await hold(page, tile(page, 'Alder'), page.getByText('1 selected'));
+    await page.keyboard.press('Escape');
+    await expect(button(page, 'Add pictures')).toBeVisible();
+
+    await openTab(page, 'Daily');
+    await openTab(page, 'Favourites');
+    await expect.poll(() => tileNames(page)).toEqual(['Cedar', 'Birch', 'Alder']);
+  },
+);
+
 test('today’s page takes an item only if all of it fits', { tag }, async ({ account, device }) => {
   const today = freshDayPage(account.user.id, TODAY, []);
   const filler = Array.from({ length: LIMITS.elementsPerPage - 1 }, (_, z) =>

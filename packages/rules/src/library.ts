@@ -104,6 +104,10 @@ const COMPARISONS: Record<LibraryOrder, Comparison> = {
   name: (a, b) => compare(a.name, b.name) || latestFirst(a, b),
 };
 
+/** The time to give one of several items that are added or used together, so that Recent keeps their order. */
+export const timeInBatch = (now: Date, index: number): string =>
+  new Date(now.getTime() - index).toISOString();
+
 /** With `firstDate`, the scraps added on that local date lead. */
 export function sortLibrary<Item extends Sortable>(
   items: readonly Item[],

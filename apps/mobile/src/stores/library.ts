@@ -1,6 +1,6 @@
 import { liveRecords } from '@junk-journal/device-store';
 import type { Favourite, Filing, Scrap } from '@junk-journal/records';
-import { changing, removing, type Edit, type LibraryOrder } from '@junk-journal/rules';
+import { changing, removing, timeInBatch, type Edit, type LibraryOrder } from '@junk-journal/rules';
 import { useMemo } from 'react';
 import { deviceStore, useJournals, useNote, writeNote } from './account';
 import type { Catalogue } from './catalogue';
@@ -63,12 +63,17 @@ export function useLibraryItems(catalogue: Catalogue): LibraryItem[] {
 
 const filing = ({ entity, record }: Filed, fields: Partial<Filing>): Edit => changing(entity, record, fields);
 
-export function refile(items: readonly Filed[], revise: (record: Filing) => Partial<Filing>): void {
-  void deviceStore().commit(items.map((item) => filing(item, revise(item.record))));
+export function refile(
+  items: readonly Filed[],
+  revise: (record: Filing, index: number) => Partial<Filing>,
+): void {
+  void deviceStore().commit(items.map((item, index) => filing(item, revise(item.record, index))));
 }
 
-export const countUse = (items: readonly Filed[]): void =>
-  refile(items, ({ useCount }) => ({ useCount: useCount + 1, usedAt: new Date().toISOString() }));
+export function countUse(items: readonly Filed[]): void {
+  const now = new Date();
+  refile(items, ({ useCount }, index) => ({ useCount: useCount + 1, usedAt: timeInBatch(now, index) }));
+}
 
 /** Pages hold their own copies, so none of them is touched. */
 export function removeFromLibrary(items: readonly Filed[]): void {

@@ -8,6 +8,7 @@ import {
   freshElement,
   removing,
   scrapIdFor,
+  timeInBatch,
   type Edit,
 } from '@junk-journal/rules';
 import { newId } from '@/lib/ids';
@@ -28,25 +29,28 @@ export const useIsScrap = (id: string | undefined): boolean =>
   useJournals(({ tables }) => liveScrap(tables, id) !== undefined);
 
 /**
- * Keeps pictures and shapes in one action, and gives how many the library did not have yet. One that it has, or
- * had, comes to the front and joins the folders.
+ * Keeps pictures and shapes in one action and in order, and gives how many the library did not have yet. One
+ * that it has, or had, comes to the front and joins the folders.
  */
 export function keepScraps(contents: readonly ElementContent[], labels: Labels = {}): number {
   const { tables } = deviceStore().snapshot;
   const edits: Edit[] = [];
+  const distinct = new Map(contents.map((each) => [scrapIdOf(each), each]));
+  const now = new Date();
   let newCount = 0;
-  for (const [id, content] of new Map(contents.map((each) => [scrapIdOf(each), each]))) {
+  for (const [index, [id, content]] of [...distinct].entries()) {
     if (!id) continue;
+    const usedAt = timeInBatch(now, index);
     const known = tables.scrap.get(id);
     if (!known || known.deletedAt) {
       const kind = content.kind === 'shape' ? 'shape' : 'picture';
       const element = freshElement(content, { id, pageId: id });
-      edits.push(...addingScrap({ id, ownerId: accountId(), kind, ...labels }, [element]));
+      edits.push(...addingScrap({ id, ownerId: accountId(), kind, usedAt, ...labels }, [element]));
       newCount++;
     }
     if (known) {
       const folderIds = [...new Set([...known.folderIds, ...(labels.folderIds ?? [])])];
-      edits.push(changing('scrap', known, { folderIds, usedAt: new Date().toISOString() }));
+      edits.push(changing('scrap', known, { folderIds, usedAt }));
     }
   }
   void deviceStore().commit(edits);

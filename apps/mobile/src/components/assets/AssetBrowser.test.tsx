@@ -130,6 +130,19 @@ test('lifts a photographed thing off its background and puts it on the page, off
   expect([cutOut.size, cutOut.at(50, 50), cutOut.at(2, 2)[3]]).toEqual([[100, 100], [255, 0, 0, 255], 0]);
 });
 
+test('pictures that are added together keep their order', async () => {
+  backend.request.mockRejectedValue(new BackendFailure('offline', 'Offline'));
+  const imageKeys = [...'c1a9f3b7'].map((digit) => digit.repeat(64));
+  pickPhotos.mockResolvedValue(imageKeys.map((imageKey) => ({ imageKey, width: 200, height: 160 })));
+  const onClose = await openBrowser('favourites');
+  await press('button', 'Add pictures');
+  await press('switch', 'Select');
+  await press('button', 'Select all');
+  await press('button', 'Add to page');
+  await waitFor(() => expect(onClose).toHaveBeenCalled(), PATIENTLY);
+  expect(pageElements().map(({ payload }) => payload.imageKey)).toEqual(imageKeys);
+});
+
 test('shows how far adding pictures has got, and the buttons again afterwards', async () => {
   backend.request.mockRejectedValue(new BackendFailure('offline', 'Offline'));
   let report, finish;

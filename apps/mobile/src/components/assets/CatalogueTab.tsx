@@ -1,9 +1,9 @@
-import { categoryLabel } from '@junk-journal/catalogue';
 import type { Asset } from '@junk-journal/records';
 import { useCallback, useMemo, useState } from 'react';
-import { Button, Chips, type Option } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useAssetBrowser, useRecentAssetIds } from '@/stores/asset-browser';
 import { useCatalogue } from '@/stores/catalogue';
+import { CategoryChips, RECENT } from './CategoryChips';
 import type { Destination } from './destinations';
 import { insertableAsset, type Insertable } from './insertable';
 import { OfflineNote } from './OfflineNote';
@@ -20,8 +20,6 @@ interface CatalogueTabProps {
   tab: 'stickers' | 'images';
   destination: Destination;
 }
-
-const RECENT = 'recently used';
 
 export function CatalogueTab({ tab, destination }: CatalogueTabProps) {
   const { catalogue, isRead, isServed } = useCatalogue();
@@ -41,16 +39,7 @@ export function CatalogueTab({ tab, destination }: CatalogueTabProps) {
     () => (recentIds ?? []).flatMap((id) => catalogue.byId.get(id) ?? []).filter(belongs),
     [recentIds, catalogue, belongs],
   );
-  const groups = useMemo((): Option<string | null>[] => {
-    const categories = new Set(
-      catalogue.search('').flatMap((asset) => (belongs(asset) ? asset.category : [])),
-    );
-    return [
-      { value: null, label: 'All' },
-      ...(recent.length > 0 ? [{ value: RECENT, label: 'Recent', icon: 'time-outline' as const }] : []),
-      ...Array.from(categories, (value) => ({ value, label: categoryLabel(value) })),
-    ];
-  }, [catalogue, belongs, recent]);
+  const assets = useMemo(() => catalogue.search('').filter(belongs), [catalogue, belongs]);
 
   const { query, group } = place;
   const items = useMemo(() => {
@@ -91,7 +80,7 @@ export function CatalogueTab({ tab, destination }: CatalogueTabProps) {
           />
         )}
       </SearchRow>
-      <Chips label="Categories" options={groups} {...place.chips} />
+      <CategoryChips assets={assets} hasRecent={recent.length > 0} isServed={isServed} {...place.chips} />
       {!isServed && <OfflineNote />}
       {isRead && <TileGrid items={items} renderTile={renderTile} empty={place.noMatches} {...place.grid} />}
       {previewed && (

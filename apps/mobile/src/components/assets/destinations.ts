@@ -1,5 +1,5 @@
-import { chance } from '@junk-journal/canvas';
-import { LIMITS, PAGE_SIZE, type Asset, type PageElement } from '@junk-journal/records';
+import { backdropOf, dealtOnto } from '@junk-journal/canvas';
+import { LIMITS, type Asset, type PageElement } from '@junk-journal/records';
 import { adding, copyElement, freshElement, removing, Z_STEP, zAbove, type Edit } from '@junk-journal/rules';
 import { notify } from '@/components/ui';
 import { counted } from '@/lib/counted';
@@ -22,35 +22,19 @@ export interface Destination {
 }
 
 const ADDED = 'Added to today’s page';
-const SCATTER = { x: 520, y: 800 };
 
-/** All the elements, from `z` upwards. Items after the first are strewn about, so that each can be seen. */
-function strewn(layouts: readonly Layout[], z = 0): PageElement[] {
-  return layouts
-    .flatMap((layout, index) => {
-      const away = (seed: number) => (index === 0 ? 0 : chance(seed, index) - 0.5);
-      return layout.map((element) => ({
-        ...element,
-        x: element.x + away(1) * SCATTER.x,
-        y: element.y + away(2) * SCATTER.y,
-      }));
-    })
-    .map((element, index) => ({ ...element, z: z + index * Z_STEP }));
-}
-
-const isBackdrop = ({ kind, locked, payload }: PageElement) =>
-  kind === 'image' &&
-  locked &&
-  payload.assetId !== undefined &&
-  payload.width === PAGE_SIZE.width &&
-  payload.height === PAGE_SIZE.height;
+/** All the elements, above those present, each item where it hides the least. */
+const dealt = (layouts: readonly Layout[], present: Layout): PageElement[] => {
+  const z = zAbove(present);
+  return dealtOnto(present, layouts).map((element, index) => ({ ...element, z: z + index * Z_STEP }));
+};
 
 /** Under everything and locked, so that it is not dragged by mistake. It takes the place of the last one. */
 function filling(pageId: string, present: Layout, image: Asset): Edit[] {
   const [bottom] = present;
   const z = (bottom?.z ?? Z_STEP) - Z_STEP;
   return [
-    ...(bottom && isBackdrop(bottom) ? [removing('element', bottom)] : []),
+    ...(bottom && backdropOf(present) ? [removing('element', bottom)] : []),
     adding('element', freshElement(backdropContent(image), { id: newId(), pageId, z, locked: true })),
   ];
 }
@@ -62,7 +46,7 @@ export function editedPage(onInserted: () => void): Destination {
   };
   return {
     label: 'Add to page',
-    place: async (layouts) => reported(insertElements(strewn(layouts))),
+    place: async (layouts) => reported(insertElements(dealt(layouts, []))),
     async fill(image) {
       select([]);
       return reported(perform(filling(useEditor.getState().pageId, pageElements(), image)));
@@ -100,9 +84,7 @@ export const TODAYS_PAGE: Destination = {
   place: (layouts) =>
     editToday(
       (pageId, present) =>
-        strewn(layouts, zAbove(present)).map((element) =>
-          adding('element', copyElement(element, newId(), pageId)),
-        ),
+        dealt(layouts, present).map((element) => adding('element', copyElement(element, newId(), pageId))),
       layouts.length > 1,
     ),
   fill: (image) => editToday((pageId, present) => filling(pageId, present, image)),

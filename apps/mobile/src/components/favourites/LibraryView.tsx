@@ -10,6 +10,7 @@ import { useWarmSearch } from '@/components/assets/use-warm-search';
 import { AddPicturesBar } from '@/components/scraps/AddPicturesBar';
 import { ScrapStudio } from '@/components/scraps/ScrapStudio';
 import { EmptyState, IconButton } from '@/components/ui';
+import { useSteadyCallback } from '@/lib/use-steady-callback';
 import { useCatalogue } from '@/stores/catalogue';
 import { useFolders } from '@/stores/folders';
 import { useLibraryItems, useLibraryOrder, type LibraryItem } from '@/stores/library';
@@ -20,6 +21,7 @@ import { SelectionBar } from './SelectionBar';
 import { ShelfChips } from './ShelfChips';
 import { shelvesOf } from './shelves';
 import { SortButton } from './SortButton';
+import { useHeldOrder } from './use-held-order';
 import { useSelection } from './use-selection';
 
 interface LibraryViewProps {
@@ -46,10 +48,11 @@ export function LibraryView({ destination, inEditor, renderHeader }: LibraryView
   const shelf = shelves.find(({ value }) => value === group) ?? shelves[0];
   const search = useMemo(() => createAssetSearch(all), [all]);
   useWarmSearch(search);
-  const sorted = useMemo(
+  const latest = useMemo(
     () => sortLibrary(all, order, inEditor ? today : undefined),
     [all, order, inEditor, today],
   );
+  const { items: sorted, hold } = useHeldOrder(latest, order);
   const items = useMemo(() => {
     const found = new Set(search(query));
     return sorted.filter((item) => found.has(item) && shelf.holds(item));
@@ -60,11 +63,15 @@ export function LibraryView({ destination, inEditor, renderHeader }: LibraryView
   const cut = all.find(({ id }) => id === cutId);
 
   const open = useCallback(({ id }: LibraryItem) => setOpenedId(id), []);
+  const send = useSteadyCallback((item: LibraryItem) => {
+    hold();
+    void pick(item);
+  });
   const renderTile = useCallback(
     (item: LibraryItem, size: number) => {
       const handlers = inEditor
         ? { onPress: pick, onHold: open }
-        : { onPress: open, onHold: toggle, onSend: pick };
+        : { onPress: open, onHold: toggle, onSend: send };
       return (
         <LibraryTile
           item={item}
@@ -75,14 +82,14 @@ export function LibraryView({ destination, inEditor, renderHeader }: LibraryView
         />
       );
     },
-    [inEditor, lockOf, pick, open, toggle, selectedIds],
+    [inEditor, lockOf, pick, send, open, toggle, selectedIds],
   );
 
   return (
     <>
       {selectedIds ? (
         <SelectionBar
-          selected={all.filter(({ id }) => selectedIds.has(id))}
+          selected={sorted.filter(({ id }) => selectedIds.has(id))}
           placeLabel={destination.label}
           onPlace={pickAll}
           onSelectAll={() => selection.add(items)}
