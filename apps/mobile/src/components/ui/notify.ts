@@ -24,4 +24,7 @@ export function notifyError(error: unknown, action?: ToastAction): void {
 }
 
 /** For when the user has moved on to a sheet, whose rows the toast would cover. */
-export const dismissToast = (): void => Toast.hide();
+export function dismissToast(): void {
+  clearTimeout(expiry);
+  Toast.hide();
+}

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { addPhotos } from '@/components/photos/add-photos';
 import { pickPhotos } from '@/components/photos/pick-photos';
+import { dismissToast } from '@/components/ui/notify';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { queryClient } from '@/lib/query-client';
 import { deviceStore, openAccount } from '@/stores/account';
@@ -69,7 +70,11 @@ async function mountWithStar() {
 }
 
 beforeEach(() => openAccount(require('node:crypto').randomUUID()));
-afterAll(() => queryClient.clear());
+// Both keep timers, which would keep Jest from ending.
+afterAll(() => {
+  queryClient.clear();
+  dismissToast();
+});
 
 test('a slider previews under the finger and saves once, and a screen reader saves each step', async () => {
   await mountWithStar();
