@@ -46,7 +46,8 @@ export function BookMode({ journal, pages, index, view, closed, onTask, onAdd }:
 
   return (
     <View style={styles.mode} onLayout={onLayout}>
-      <BookDesk key={view} {...book} onAdd={onAdd} />
+      {/* Measured before the strip has taken its room, the book would show too large for a frame. */}
+      {size && <BookDesk key={view} {...book} onAdd={onAdd} />}
       <View style={styles.controls}>
         <PositionMarker {...book} />
         {size && size.height > ROOM_FOR_STRIP && pages.length > 0 && (
@@ -63,6 +64,6 @@ export function BookMode({ journal, pages, index, view, closed, onTask, onAdd }:
 }
 
 const useStyles = themedStyles((palette) => ({
-  mode: { flex: 1, backgroundColor: palette.sunken },
+  mode: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.sunken },
   controls: { backgroundColor: palette.screen },
 }));

@@ -5,6 +5,7 @@ import Animated, {
   Easing,
   interpolate,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -39,7 +40,7 @@ export function SheetPanel({ title, onClose, tall, height, actions, footer, chil
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // Only the card rises. Its controls fade in where they will stay, so a tap cannot miss however late the frames come.
-  const toRise = useSharedValue(RISE);
+  const toRise = useSharedValue(useReducedMotion() ? 0 : RISE);
   useEffect(() => toRise.set(withTiming(0, GLIDE)), [toRise]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: toRise.get() }] }));
   const fadingIn = useAnimatedStyle(() => ({
