@@ -15,6 +15,9 @@ async function alongSlider(page, name, ...shares) {
 }
 
 async function expectAccessible(page) {
+  // Contrast is judged once a sheet has faded in.
+  for (const card of await page.getByTestId('sheet-card').all())
+    await expect(card).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa'])
     .disableRules('meta-viewport')

@@ -1,20 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { createAccount } from './account';
-
-/** Runs in the page. A toast's 4 or 8 seconds can pass between two steps on a loaded machine, so it gets ten minutes. */
-function keepToasts() {
-  const patient =
-    (schedule) =>
-    (run, delay, ...rest) =>
-      schedule(run, delay === 4000 || delay === 8000 ? 600_000 : delay, ...rest);
-  let current = patient(globalThis.setTimeout);
-  // Playwright's clock puts in a timer of its own.
-  Object.defineProperty(globalThis, 'setTimeout', {
-    configurable: true,
-    get: () => current,
-    set: (schedule) => (current = patient(schedule)),
-  });
-}
+import { keepToasts, storeBeforeLeaving } from './patience';
 
 /**
  * `account` is new for each test. `device(options)` gives a page on a browser profile of its own, signed in to it
@@ -30,6 +16,7 @@ export const test = base.extend({
       const context = await browser.newContext({ storageState: await account.storageState(), ...options });
       contexts.push(context);
       if (!toastsExpire) await context.addInitScript(keepToasts);
+      await storeBeforeLeaving(context);
       context.on('weberror', (error) => uncaught.push(error.error().stack));
       return context.newPage();
     });

@@ -153,7 +153,7 @@ export const blankTiles = (scope) =>
   );
 
 export async function hold(page, target, until) {
-  // Waits for the target to stop moving, as a sheet slides in.
+  // Waits until the target can be touched.
   await target.tap({ trial: true });
   const fingers = await fingersOn(page);
   await fingers.down(await centreOf(target));
