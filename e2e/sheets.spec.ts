@@ -1,4 +1,5 @@
 import { stopClock } from './support/clock';
+import { editorReady } from './support/editor';
 import { button, expect, test } from './support/fixtures';
 import { choose, openJournal, showMode } from './support/journal-view';
 import { blankPages, journalOf } from './support/journals';
@@ -46,6 +47,10 @@ test(
     await button(toast, 'Undo').tap({ trial: true });
     const { y, height } = await toast.boundingBox();
     expect(y + height).toBeLessThan(strip.y);
+
+    await button(page, 'Page 1, new').tap();
+    await editorReady(page);
+    await expect(toast).toBeHidden();
   },
 );
 
@@ -59,7 +64,7 @@ test(
     await button(page, /^Porto/).tap();
     await openPicker(page);
     for (const title of ['Choose a template', 'Add pages']) {
-      await expect(dialog(page, title)).toBeVisible();
+      await dialog(page, title).getByRole('heading', { name: title }).tap();
       await pressBack(page);
       await expect(dialog(page, title)).toBeHidden();
       await expect(page).toHaveURL(/journal/);

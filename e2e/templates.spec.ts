@@ -209,7 +209,8 @@ test(
     await openEditor(page, untouched.id);
     await expectColour(page, 540, 1100, RED);
 
-    await tapAll(page, 'Page menu', 'Save as template');
+    await page.goto(`/journal/${source.journalId}`);
+    await tapAll(page, 'Options for Page 2', 'Save as template');
     await radio(page, 'Make prompts').tap();
     await radio(page, 'Replace “Post”').tap();
     await button(page, 'Replace template').tap();
@@ -303,6 +304,8 @@ test(
       designOf('herbarium').content.pages[0].elements.length,
     ]);
 
+    await button(page, 'Back').tap();
+    await expect(page).toHaveURL(/collection/);
     await page.goto('/favourites');
     await expect(tile(page, designOf('herbarium').title)).toBeVisible();
   },

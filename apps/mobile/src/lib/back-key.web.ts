@@ -11,7 +11,8 @@ window.addEventListener(
   { capture: true },
 );
 
-// The browser's own Back. Older browsers have no such event, and none lets a page refuse to be left for another site.
+// The browser's own Back. Older browsers have no such event. None lets a page refuse it twice with no touch between,
+// or refuse to be left for another site.
 (window.navigation as Navigation | undefined)?.addEventListener('navigate', (event) => {
   const { navigationType, userInitiated, cancelable, destination } = event;
   const isBack = navigationType === 'traverse' && destination.index < (navigation.currentEntry?.index ?? 0);

@@ -53,6 +53,12 @@ export function PageMenu({ journal, pages, chosen, onTask, onClose }: PageMenuPr
           label: 'Move to journal',
           onPress: () => onTask({ kind: 'move', pageIds }),
         },
+        first === last &&
+          first.elementCount > 0 && {
+            icon: 'bookmark-outline',
+            label: 'Save as template',
+            onPress: () => onTask({ kind: 'template', pageIds }),
+          },
         chosen.length <= 2 && {
           icon: 'share-outline',
           label: 'Export',

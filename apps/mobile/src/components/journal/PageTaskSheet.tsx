@@ -3,6 +3,7 @@ import { canLeaveJournal } from '@junk-journal/rules';
 import { AddPageSheet } from '@/components/add-page/AddPageSheet';
 import { ExportSheet } from '@/components/export/ExportSheet';
 import { JournalChooser } from '@/components/journals/JournalChooser';
+import { SaveTemplateSheet } from '@/components/templates/SaveTemplateSheet';
 import { notifyError } from '@/components/ui';
 import { spotlightPages } from '@/stores/journal-place';
 import { sendPages, moveAndFollow } from '@/stores/page-actions';
@@ -51,6 +52,8 @@ export function PageTaskSheet({ journal, pages, index, task, onTask, onClose }: 
       return <PageMenu journal={journal} pages={pages} chosen={chosen} onTask={onTask} onClose={onClose} />;
     case 'export':
       return <ExportSheet visible pages={chosen} onClose={onClose} />;
+    case 'template':
+      return chosen[0] && <SaveTemplateSheet page={chosen[0]} onClose={onClose} />;
     case 'move-to':
       return (
         <PositionSheet

@@ -4,6 +4,6 @@ import type { Side } from '@/components/add-page/landing';
 export type PageTask =
   | { kind: 'add'; side: Side; pageIndex: number }
   | { kind: 'go-to' }
-  | { kind: 'options' | 'move-to' | 'copy' | 'move' | 'export'; pageIds: readonly string[] };
+  | { kind: 'options' | 'move-to' | 'copy' | 'move' | 'export' | 'template'; pageIds: readonly string[] };
 
 export type StartTask = (task: PageTask) => void;

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { JournalChooser } from '@/components/journals/JournalChooser';
 import { Button, notify, notifyError } from '@/components/ui';
 import { newId } from '@/lib/ids';
-import { openJournal, openPaywall, type PaywallReason } from '@/lib/navigation';
+import { goOnToJournal, openPaywall, type PaywallReason } from '@/lib/navigation';
 import { deviceStore } from '@/stores/account';
 import { spotlightPages } from '@/stores/journal-place';
 import { importFromCollection } from '@/stores/template-use';
@@ -30,7 +30,7 @@ function showCopy({ journalId, pageIds }: Imported): void {
     return notify('Imported. It will be in your Library after the next sync');
   }
   spotlightPages(journalId, pageIds.slice(0, 1), pageIds.length === 1);
-  openJournal(journalId);
+  goOnToJournal(journalId);
 }
 
 function showFailure(error: Error): void {

@@ -1,10 +1,10 @@
-import type { Page } from '@junk-journal/records';
+import type { Page, PageElement } from '@junk-journal/records';
 import { elementsForTemplate, isOwnPhoto, isWriting, type Keeping } from '@junk-journal/rules';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chips, FormField, notifyError, Segments, Sheet, Text } from '@/components/ui';
 import { newId } from '@/lib/ids';
-import { usePageElements } from '@/stores/editor';
+import { useElements } from '@/stores/account';
 import { replaceTemplate, saveTemplate } from '@/stores/own-templates';
 import { useOwnTemplates } from '@/stores/templates';
 import { useToday } from '@/stores/today';
@@ -22,10 +22,13 @@ const PARTS = [
   { part: 'texts', label: 'Texts', emptied: 'Make prompts', isAmong: isWriting },
 ] as const;
 
-/** Saves the open page as a new template, or over one of the user's own. */
+const NOT_YET_READ: readonly PageElement[] = [];
+
+/** Saves a page as a new template, or over one of the user's own. */
 export function SaveTemplateSheet({ page: { id, background }, onClose }: SaveTemplateSheetProps) {
   const today = useToday();
-  const elements = usePageElements();
+  const loaded = useElements(id);
+  const elements = loaded ?? NOT_YET_READ;
   const own = useOwnTemplates();
   const [keeping, setKeeping] = useState<Keeping>({ photos: false, texts: true });
   const [replacedId, setReplacedId] = useState<string | null>(null);
@@ -55,6 +58,7 @@ export function SaveTemplateSheet({ page: { id, background }, onClose }: SaveTem
       footer={
         <Button
           label={replaced ? 'Replace template' : 'Save template'}
+          disabled={!loaded}
           busy={formState.isSubmitting}
           onPress={() => void save().catch(notifyError)}
         />
