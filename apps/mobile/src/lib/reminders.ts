@@ -31,7 +31,7 @@ export async function askReminderAccess(): Promise<ReminderAccess> {
   return accessOf(await Notifications.requestPermissionsAsync());
 }
 
-/** Only iOS has a one-off that follows the wall clock into another timezone. */
+/** Both follow the wall clock into another timezone; Android's does so by our patch to the library. */
 function onceAt(
   date: string,
   { hour, minute }: TimeOfDay,

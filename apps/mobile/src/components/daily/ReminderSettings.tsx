@@ -1,4 +1,4 @@
-import { Linking, Platform, Switch } from 'react-native';
+import { Linking, Switch } from 'react-native';
 import { Card, notifyError, Row } from '@/components/ui';
 import { setReminder, turnReminderOn, useReminder, useReminderAccess } from '@/stores/reminder';
 import { usePalette } from '@/theme';
@@ -37,13 +37,6 @@ export function ReminderSettings() {
         }
       />
       {on && <ReminderTimeRow time={time} onChange={(chosen) => setReminder({ time: chosen })} />}
-      {on && Platform.OS === 'android' && (
-        <Row
-          icon="airplane-outline"
-          label="After travel"
-          detail="Open the app once to move the reminder to the new timezone."
-        />
-      )}
       {on && (access === 'refused' || access === 'unasked') && (
         <Row
           icon="alert-circle-outline"
