@@ -74,7 +74,12 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.sunken,
   },
   target: { alignItems: 'center' },
-  sheet: { borderRadius: radius.page, boxShadow: shadow.page, transform: [{ rotate: '-1deg' }] },
+  sheet: {
+    borderRadius: radius.page,
+    // The ring sets dark paper off from a dark desk.
+    boxShadow: `0 0 0 1px ${palette.border}, ${shadow.page}`,
+    transform: [{ rotate: '-1deg' }],
+  },
   paper: { borderRadius: radius.page, overflow: 'hidden' },
   absent: { opacity: 0.35 },
   tape: {

@@ -22,7 +22,8 @@ export function YearGlance({ days, width, onPickMonth }: YearGlanceProps) {
   const year = yearOf(days.today) + yearsOn;
   const months = Array.from({ length: 12 }, (_, month) => addMonths(`${year}-01-01`, month));
   const states = months.flatMap(datesOfMonth).map((date) => dayState(days, date));
-  const count = (state: string) => counted(states.filter((each) => each === state).length, 'day');
+  const count = (state: string) => states.filter((each) => each === state).length;
+  const legend = count('opened') > 0 ? (['filled', 'opened'] as const) : (['filled'] as const);
   const monthWidth = Math.floor((width - 2 * space.lg - (COLUMNS - 1) * space.md - 2) / COLUMNS);
 
   return (
@@ -40,7 +41,7 @@ export function YearGlance({ days, width, onPickMonth }: YearGlanceProps) {
         ))}
       </View>
       <View style={styles.legend}>
-        {(['filled', 'opened'] as const).map((state) => (
+        {legend.map((state) => (
           <View key={state} style={styles.entry}>
             <View
               style={[
@@ -49,7 +50,7 @@ export function YearGlance({ days, width, onPickMonth }: YearGlanceProps) {
               ]}
             />
             <Text variant="caption" colour="secondaryText">
-              {count(state)} {state === 'filled' ? 'journaled' : 'only opened'}
+              {counted(count(state), 'day')} {state === 'filled' ? 'journaled' : 'only opened'}
             </Text>
           </View>
         ))}
