@@ -166,6 +166,45 @@ test(
   },
 );
 
+test.describe('a milestone that is reached offline', daily, () => {
+  const celebration = (page) => page.getByRole('dialog', { name: '3 days in a row' });
+
+  async function reachOffline(account, pages) {
+    await account.seed(history(account.user.id, [], []));
+    for (const page of pages) await expectSynced(await openAt(page, MORNING));
+    await expect
+      .poll(async () => [...(await account.onServer()).snapshot.tables.preferences.values()][0].devices)
+      .toHaveLength(pages.length);
+    // The pull that brings yesterday also tells each device of the other.
+    await account.seed(history(account.user.id, [addDays(TODAY, -1)]));
+    for (const page of pages) {
+      await page.reload();
+      await expectStreak(page, 2);
+      await page.context().setOffline(true);
+      await page.clock.setSystemTime(`${addDays(TODAY, 1)}T09:00:00Z`);
+      await expectStreak(page, 3);
+    }
+  }
+
+  test('is celebrated at once on an only device', async ({ account, device }) => {
+    const page = await device();
+    await reachOffline(account, [page]);
+    await expect(celebration(page)).toBeVisible();
+  });
+
+  test('is earned on both of two devices, and celebrated on one', async ({ account, device }) => {
+    const pages = [await device(), await device()];
+    await reachOffline(account, pages);
+    for (const page of pages) await expect(button(page, '3-day milestone, earned')).toBeVisible();
+    await Promise.all(pages.map((page) => page.context().setOffline(false)));
+    await expect
+      .poll(async () => [...(await account.onServer()).snapshot.tables.preferences.values()][0].celebrated)
+      .toEqual(['3']);
+    const shown = await Promise.all(pages.map((page) => celebration(page).count()));
+    expect(shown.sort()).toEqual([0, 1]);
+  });
+});
+
 test('a deleted day stays deleted until the user asks for it', daily, async ({ account, device }) => {
   const { id } = account.user;
   await account.seed([...history(id, [TODAY]), ...filledDay(id, '2026-05-13'), ...filledDay(id, TODAY)]);

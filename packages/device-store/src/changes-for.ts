@@ -5,7 +5,7 @@ import {
   type PageElement,
   type SyncedRecord,
 } from '@junk-journal/records';
-import type { Edit, RecordEdit } from '@junk-journal/rules';
+import { membersOf, type Edit, type RecordEdit } from '@junk-journal/rules';
 import { dequal } from 'dequal/lite';
 import type { View } from './view';
 
@@ -29,9 +29,6 @@ export function currentRecord({ tables, elements }: View, { entity, entityId, pa
 
 export const fieldsOf = (record: SyncedRecord, group: readonly string[]): Record<string, unknown> =>
   Object.fromEntries(group.map((field) => [field, record[field as keyof SyncedRecord]]));
-
-export const membersOf = (record: SyncedRecord, field: string) =>
-  fieldsOf(record, [field])[field] as string[];
 
 function toggles(field: string, from: string[], to: string[], present: boolean): ChangeBody[] {
   return to

@@ -1,7 +1,7 @@
 import { WRITABLE_FIELDS, type Entity, type SyncedRecord } from '@junk-journal/records';
-import { inverted, livePagesOf, summarise, type Edit } from '@junk-journal/rules';
+import { inverted, membersOf, livePagesOf, summarise, type Edit } from '@junk-journal/rules';
 import { dequal } from 'dequal/lite';
-import { currentRecord, fieldsOf, membersOf, targetOf } from './changes-for';
+import { currentRecord, fieldsOf, targetOf } from './changes-for';
 import type { View } from './view';
 
 function holdsOtherWork(

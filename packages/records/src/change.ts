@@ -40,6 +40,9 @@ export interface PendingChange extends z.infer<typeof envelopeSchema> {
   body: ChangeBody;
 }
 
+const memberSchemaOf = (set: z.ZodType | undefined) =>
+  ((set instanceof z.ZodOptional ? set.unwrap() : set) as z.ZodArray<z.ZodString>).element;
+
 function bodySchemasFor(entity: Entity): z.ZodType[] {
   const record = ENTITY_SCHEMAS[entity];
   const shape: Record<string, z.ZodType> = ('shape' in record ? record : elementBaseSchema).shape;
@@ -51,7 +54,7 @@ function bodySchemasFor(entity: Entity): z.ZodType[] {
     z.object({
       type: z.literal('toggle'),
       field: z.literal(field),
-      member: (shape[field] as z.ZodArray<z.ZodString>).element,
+      member: memberSchemaOf(shape[field]),
       present: z.boolean(),
     }),
   );

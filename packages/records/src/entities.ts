@@ -49,7 +49,7 @@ export const WRITABLE_FIELDS: Record<Entity, WritableFields> = {
   page: { groups: [['background']], sets: [] },
   element: { groups: [Object.keys(placementSchema.shape), ['z'], ['opacity'], ['locked']], sets: ['ticks'] },
   visit: { groups: [], sets: [] },
-  preferences: { groups: [['dailyTemplateIds']], sets: ['celebrated'] },
+  preferences: { groups: [['dailyTemplateIds']], sets: ['celebrated', 'devices', 'claims'] },
   favourite: filing,
   scrap: filing,
   folder: { groups: [['name'], ['position']], sets: [] },

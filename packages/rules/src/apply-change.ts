@@ -6,6 +6,9 @@ import { NO_CONTENT } from './fresh';
 /** The deletion date of a record that skips the bin: its time there is already up. */
 const LONG_AGO = new Date(0).toISOString();
 
+/** Other sets are sorted, so that an undo restores them exactly. */
+const FIRST_COME_SET = 'claims';
+
 export function touched<Kept extends Tracked>(
   record: Kept,
   change: Pick<PendingChange, 'version' | 'at'>,
@@ -17,11 +20,15 @@ export function touched<Kept extends Tracked>(
   };
 }
 
+export const membersOf = (record: object, field: string): string[] =>
+  (record as Partial<Record<string, string[]>>)[field] ?? [];
+
 function withFieldsOf<Kept extends SyncedRecord>(record: Kept, { body }: PendingChange): Kept {
   if (body.type === 'set') return { ...record, ...body.fields };
   if (body.type !== 'toggle') return record;
-  const others = (record[body.field as keyof Kept] as string[]).filter((member) => member !== body.member);
-  return { ...record, [body.field]: body.present ? [...others, body.member].sort() : others };
+  const others = membersOf(record, body.field).filter((member) => member !== body.member);
+  const members = body.present ? [...others, body.member] : others;
+  return { ...record, [body.field]: body.field === FIRST_COME_SET ? members : members.sort() };
 }
 
 /** A record as first stored. What sync derives starts empty, whatever the sender put there. */

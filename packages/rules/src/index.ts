@@ -1,4 +1,5 @@
 export * from './apply-change';
+export * from './celebration';
 export * from './content-summary';
 export * from './edit';
 export * from './element-merge';

@@ -5,7 +5,9 @@ import {
   ensuringDailyRecords,
   ensuringVisit,
   freshDayPage,
+  introducingDevice,
   localDate,
+  preferencesId,
 } from '@junk-journal/rules';
 import { create } from 'zustand';
 import { notify } from '@/components/ui/notify';
@@ -44,11 +46,19 @@ function isAwaitingHistory(): boolean {
   return isReturning && !deviceStore().hasHistory && useSync.getState().status !== 'offline';
 }
 
+function introduceDevice(): void {
+  const store = deviceStore();
+  const preferences = store.snapshot.tables.preferences.get(preferencesId(accountId()));
+  // Before its first pull, a device cannot tell how many are listed already.
+  if (preferences && store.hasHistory) void store.commit(introducingDevice(preferences, store.deviceId));
+}
+
 /** Counts today as visited and gives it its page. Safe to repeat. */
 export function visitToday(): void {
   const [userId, clock] = [accountId(), readClock()];
   const needsPage = readNote(PAGED_NOTE) !== clock.today && !isAwaitingHistory();
   void deviceStore().commit([...ensuringDailyRecords(userId), ensuringVisit(userId, clock.today)]);
+  introduceDevice();
   if (needsPage) {
     startDay(clock.today, { asked: false });
     writeNote(PAGED_NOTE, clock.today);
