@@ -55,8 +55,10 @@ const common = {
 await rm('dist', { recursive: true, force: true });
 await build({
   ...common,
-  entryPoints: ['apps/server/src/main.ts'],
-  outfile: 'dist/server/src/main.js',
+  entryPoints: ['main', 'threads/artist', 'threads/painter', 'threads/passwords'].map(
+    (name) => `apps/server/src/${name}.ts`,
+  ),
+  outdir: 'dist/server/src',
   format: 'esm',
   banner: {
     js: `#!/usr/bin/env node\nconst require = process.getBuiltinModule('module').createRequire(import.meta.url);`,

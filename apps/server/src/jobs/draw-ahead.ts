@@ -4,6 +4,7 @@ import { BUILT_IN_ASSETS } from '@junk-journal/catalogue/art';
 import type { FastifyInstance } from 'fastify';
 import { safeToLog } from '../lib/problems';
 import { assetFile, drawingDone, ensureAssetFile } from '../services/asset-pictures';
+import { wakeArtist } from '../threads';
 
 const REST_MS = 60;
 
@@ -15,6 +16,7 @@ const PICTURES_AHEAD = [
 
 /** Draws the missing pictures one at a time, giving way to any picture that somebody is waiting for. */
 async function drawMissing(dataDir: string, stop: AbortSignal): Promise<void> {
+  await wakeArtist();
   for (const { id, size } of PICTURES_AHEAD) {
     if (existsSync(assetFile(dataDir, id, size))) continue;
     await rest(REST_MS);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { assetFileUrl } from '@junk-journal/backend-client';
-import { BUILT_IN_ASSETS, drawAsset, THUMB_SIDE } from '@junk-journal/catalogue/art';
+import { BUILT_IN_ASSETS, THUMB_SIDE } from '@junk-journal/catalogue/art';
 import { assetIdOf } from '@junk-journal/rules';
 import { eq } from 'drizzle-orm';
 import Fastify from 'fastify';
@@ -14,10 +14,11 @@ import { writeWhole } from '../lib/files';
 import { assetFile, drawingDone, ensureAssetFile } from '../services/asset-pictures';
 import { seedAssets } from '../services/assets';
 import { startTestServer, type TestServer } from '../testing/test-server';
+import { drawBuiltIn } from '../threads';
 
-vi.mock('@junk-journal/catalogue/art', async (original) => {
-  const art = await original();
-  return { ...art, drawAsset: vi.fn(art.drawAsset) };
+vi.mock('../threads', async (original) => {
+  const threads = await original();
+  return { ...threads, drawBuiltIn: vi.fn(threads.drawBuiltIn) };
 });
 
 let server: TestServer;
@@ -71,13 +72,13 @@ test('curators’ changes reach listings at once and outlast seeding, and a reti
 
 test('draws a picture once however many ask, and again after a failure', async () => {
   const { id, width, height } = BUILT_IN_ASSETS[0];
-  vi.mocked(drawAsset).mockRejectedValueOnce(new Error('Out of memory'));
+  vi.mocked(drawBuiltIn).mockRejectedValueOnce(new Error('Out of memory'));
   const failed = await picture(id);
   expect([failed.statusCode, failed.headers['cache-control']]).toEqual([500, 'no-store']);
 
-  vi.mocked(drawAsset).mockClear();
+  vi.mocked(drawBuiltIn).mockClear();
   const replies = [...(await Promise.all([1, 2, 3, 4, 5].map(() => picture(id)))), await picture(id)];
-  expect(drawAsset).toHaveBeenCalledTimes(1);
+  expect(drawBuiltIn).toHaveBeenCalledTimes(1);
   for (const reply of replies) {
     expect(reply.headers['cache-control']).toContain('immutable');
     expect(await sharp(reply.rawPayload).metadata()).toMatchObject({

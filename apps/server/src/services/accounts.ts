@@ -1,20 +1,20 @@
 import type { Credentials, User } from '@junk-journal/records';
 import { hasPremium } from '@junk-journal/rules';
-import bcrypt from 'bcryptjs';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { users, type UserRow } from '../db/schema';
 import { sha256 } from '../lib/hash';
 import { HttpProblem } from '../lib/problems';
+import { hashSecret, secretMatches } from '../threads';
 
 /** bcrypt reads 72 bytes at most, and keyboards differ in how they compose accents. */
 const digestOf = (password: string): string => sha256(password.normalize('NFKC'));
 
 export const hashPassword = (password: string, cost: number): Promise<string> =>
-  bcrypt.hash(digestOf(password), cost);
+  hashSecret({ secret: digestOf(password), cost });
 
 export const passwordMatches = (password: string, user: UserRow): Promise<boolean> =>
-  bcrypt.compare(digestOf(password), user.passwordHash);
+  secretMatches({ secret: digestOf(password), hash: user.passwordHash });
 
 export async function createAccount(
   db: Db,

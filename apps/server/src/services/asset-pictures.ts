@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { drawAsset, isBuiltInAsset, THUMB_SIDE } from '@junk-journal/catalogue/art';
+import { isBuiltInAsset, THUMB_SIDE } from '@junk-journal/catalogue/art';
 import type { AssetSize } from '@junk-journal/records';
 import PQueue from 'p-queue';
 import sharp from 'sharp';
 import { writeWhole } from '../lib/files';
+import { drawBuiltIn } from '../threads';
 
 type StillWaiting = () => boolean;
 
@@ -41,7 +42,7 @@ export async function ensureAssetFile(
   async function draw(): Promise<void> {
     try {
       if (!askers.some((asker) => asker())) return;
-      await writeWhole(file, await (isBuiltInAsset(id) ? drawAsset(id, size) : thumbnailOf(original)));
+      await writeWhole(file, await (isBuiltInAsset(id) ? drawBuiltIn({ id, size }) : thumbnailOf(original)));
     } finally {
       underWay.delete(file);
     }

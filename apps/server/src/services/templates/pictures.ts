@@ -1,17 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import {
-  canvasShowing,
-  PAGE_BOX,
-  pictureFromImage,
-  pictureName,
-  pictureOf,
-  withSurface,
-  type DecodedPicture,
-  type PictureSource,
-} from '@junk-journal/canvas';
-import { loadNodePainter } from '@junk-journal/canvas/node';
+import { pictureName, pictureOf } from '@junk-journal/canvas';
 import type { TemplatePage } from '@junk-journal/records';
 import { elementsFromTemplate } from '@junk-journal/rules';
 import { eq } from 'drizzle-orm';
@@ -21,12 +11,13 @@ import type { Db } from '../../db/database';
 import { templates } from '../../db/schema';
 import { writeWhole } from '../../lib/files';
 import { notFound } from '../../lib/problems';
+import { paintPage } from '../../threads';
 import { readAssetPicture } from '../asset-pictures';
 import { contentOf } from './collection';
 
 const PREVIEW_SIZE = { width: 720, height: 960 };
 
-// Skia paints on the main thread, so previews take turns and other requests get in between.
+// Previews take turns, so that one asked for twice is painted once.
 const easel = new PQueue({ concurrency: 1 });
 
 /** A published template's own copy of a photo. */
@@ -35,41 +26,20 @@ export const templatePhotoFile = (dataDir: string, templateId: string, key: stri
 
 async function paintPreview(dataDir: string, id: string, page: TemplatePage, date: string): Promise<Buffer> {
   const elements = elementsFromTemplate(page, id, { date, locale: 'en-GB', weekStart: 1 });
-  const painter = await loadNodePainter(elements);
-  const { skia } = painter;
-  const pictures = new Map<string | undefined, DecodedPicture>();
-
-  async function decode({ assetId = '', imageKey, width, height }: PictureSource & typeof PREVIEW_SIZE) {
+  const files = new Map<string | undefined, Uint8Array>();
+  for (const source of elements.flatMap((element) => pictureOf(element) ?? [])) {
+    if (files.has(pictureName(source))) continue;
+    const { assetId = '', imageKey, width, height } = source;
     const file = await (imageKey
       ? readFile(templatePhotoFile(dataDir, id, imageKey))
       : readAssetPicture(dataDir, assetId, 'full'));
-    if (!file) return null;
+    if (!file) continue;
     const side = Math.min(PREVIEW_SIZE.height, Math.ceil(2 * Math.max(width, height)));
-    const shrunk = await sharp(file)
-      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      .png()
-      .toBuffer();
-    const data = skia.Data.fromBytes(shrunk);
-    return skia.Image.MakeImageFromEncoded(data);
+    const shrunk = sharp(file).resize(side, side, { fit: 'inside', withoutEnlargement: true });
+    files.set(pictureName(source), await shrunk.png().toBuffer());
   }
-
-  try {
-    for (const source of elements.flatMap((element) => pictureOf(element) ?? [])) {
-      const image = pictures.has(pictureName(source)) ? null : await decode(source);
-      if (image) pictures.set(pictureName(source), pictureFromImage(skia, image));
-    }
-    const png = await withSurface(skia, PREVIEW_SIZE, (surface) => {
-      const options = { guides: true, picture: (source: PictureSource) => pictures.get(pictureName(source)) };
-      painter.paintPage(canvasShowing(surface, PAGE_BOX), { background: page.background, elements }, options);
-      const snapshot = surface.makeImageSnapshot();
-      const bytes = snapshot.encodeToBytes();
-      snapshot.dispose();
-      return bytes;
-    });
-    return await sharp(png).webp().toBuffer();
-  } finally {
-    for (const picture of pictures.values()) picture.dispose();
-  }
+  const png = await paintPage({ background: page.background, elements, files, size: PREVIEW_SIZE });
+  return sharp(png).webp().toBuffer();
 }
 
 /** A template's first page as WebP, filled in for the day that it was published. It is painted once. */
