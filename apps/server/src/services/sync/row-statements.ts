@@ -5,14 +5,16 @@ import { statement } from '../../lib/prepared';
 const { id, entity, parentId, date, provenance } = syncedRows;
 export const OUTLINE = { id, entity, parentId, date, provenance };
 
-const owner = sql`${sql.placeholder('ownerId')}::uuid`;
+/** A parameter whose value the planner cannot see. One that it can, such as a short list, has it plan each call afresh. */
+const unseen = (name: string, type: string) => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+
+const owner = unseen('ownerId', 'uuid');
 
 /** A list as one parameter, so that a statement does not change with its length. */
-const list = (name: string, type: 'uuid' | 'text' | 'bigint' | 'boolean') =>
-  sql`${sql.placeholder(name)}::${sql.raw(type)}[]`;
+const list = (name: string, type: 'uuid' | 'text' | 'bigint' | 'boolean') => unseen(name, `${type}[]`);
 
 /** JSON texts joined by line breaks, which saves escaping them as an array. An empty line is a null. */
-const jsonLines = (name: string) => sql`string_to_array(${sql.placeholder(name)}::text, chr(10), '')`;
+const jsonLines = (name: string) => sql`string_to_array(${unseen(name, 'text')}, chr(10), '')`;
 
 /** The limit keeps it a look-up by key. A plan made while accounts are small might else read a whole account. */
 const rowWith = (rowId: SQL) =>
