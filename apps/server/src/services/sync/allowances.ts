@@ -1,4 +1,4 @@
-import { LIMITS } from '@junk-journal/records';
+import { LIMITS, type Journal } from '@junk-journal/records';
 import { dailyJournalId, hasPremium, journalAllowance, pageAllowance } from '@junk-journal/rules';
 import { toUser } from '../accounts';
 import { Refused } from './refusals';
@@ -18,6 +18,9 @@ export async function checkRoomForJournal(rows: RowSet, margin = 1): Promise<voi
 export async function checkRoomForPage(rows: RowSet, journalId: string, margin = 1): Promise<void> {
   const isDaily = journalId === dailyJournalId(rows.user.id);
   const allowance = pageAllowance({ isDaily }, hasPremium(toUser(rows.user)));
+  // The order has every live page and those in the bin, so the pages need reading only near the limit.
+  const order = (await rows.get<Journal>(journalId))?.record?.pageOrder;
+  if (order && order.length < allowance * margin) return;
   if ((await rows.outlines('page', journalId)).filter(isLive).length < allowance * margin) return;
   const plan = allowance === LIMITS.freePagesPerJournal ? ' on the free plan' : '';
   throw new Refused('page-limit', `A journal holds ${allowance} pages${plan}`);

@@ -1,8 +1,8 @@
 import type { PendingChange, PushReply } from '@junk-journal/records';
 import { mediaKeyOf, streakOf } from '@junk-journal/rules';
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { users, type UserRow } from '../../db/schema';
+import { syncedRows, users, type UserRow } from '../../db/schema';
 import type { Settings } from '../../settings';
 import { claimMedia } from '../media';
 import { settleDailyTemplates } from './daily-templates';
@@ -16,14 +16,17 @@ function mediaKeysOf({ body }: PendingChange): string[] {
   return key ? [key] : [];
 }
 
-async function cacheStreak(tx: Db, rows: RowSet): Promise<void> {
-  const { current, best, lastDate } = streakOf(
-    (await rows.outlines('visit', null)).flatMap(({ date }) => date ?? []),
-  );
+/** Reads the visits as they are written, and their dates alone: an old account has thousands. */
+async function cacheStreak(tx: Db, userId: string): Promise<void> {
+  const [visits] = await tx
+    .select({ dates: sql<string | null>`string_agg(${syncedRows.date}, ' ')` })
+    .from(syncedRows)
+    .where(and(eq(syncedRows.ownerId, userId), eq(syncedRows.entity, 'visit')));
+  const { current, best, lastDate } = streakOf(visits?.dates?.split(' ') ?? []);
   await tx
     .update(users)
     .set({ streakCurrent: current, streakBest: best, lastDailyDate: lastDate })
-    .where(eq(users.id, rows.user.id));
+    .where(eq(users.id, userId));
 }
 
 /** Merges changes in order, each once. The caller holds the user's lock in `tx`. */
@@ -64,8 +67,8 @@ export async function mergeChanges(
     rows,
     fresh.filter(({ id }) => rows.hasReceipt(id)),
   );
-  if (fresh.some(({ entity }) => entity === 'visit')) await cacheStreak(tx, rows);
   await rows.write();
+  if (fresh.some(({ entity }) => entity === 'visit')) await cacheStreak(tx, user.id);
   const usedKeys = new Set(changes.filter(({ id }) => rows.hasReceipt(id)).flatMap(mediaKeysOf));
   return { refused, keptBothOn: [...keptBothOn], missingMedia: await claimMedia(tx, user.id, [...usedKeys]) };
 }
