@@ -8,6 +8,7 @@ import {
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { drawAhead } from '../jobs/draw-ahead';
+import { sendJsonText } from '../lib/json-text';
 import { notFound } from '../lib/problems';
 import { drawingDone, readAssetPicture } from '../services/asset-pictures';
 import { listAssets, readCatalogue, seedAssets } from '../services/assets';
@@ -44,11 +45,14 @@ export const assetResource: FastifyPluginAsyncZod = async (api) => {
       },
     },
     async ({ query, headers }, reply) => {
-      const { version, items } = await readCatalogue(api.db);
+      const { version, itemsJson } = await readCatalogue(api.db);
       const etag = `W/"${version}"`;
       reply.headers({ etag, 'cache-control': 'no-cache' });
       if (headers['if-none-match'] === etag) return reply.status(304).send();
-      return { version, items: query.known === version ? null : items };
+      return sendJsonText(
+        reply,
+        `{"version":"${version}","items":${query.known === version ? null : itemsJson}}`,
+      );
     },
   );
 

@@ -5,13 +5,11 @@ import {
   pushReplySchema,
   pushRequestSchema,
 } from '@junk-journal/records';
-import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { sendJsonText } from '../lib/json-text';
 import { pull, pullDay } from '../services/sync/pull';
 import { push } from '../services/sync/push';
-
-const sendJsonText = (reply: FastifyReply, text: string) => reply.type('application/json').send(text);
 
 export const syncResource: FastifyPluginAsyncZod = async (api) => {
   const { db, settings } = api;

@@ -5,7 +5,7 @@ import { colourCover, freshElement, freshJournal, freshPage } from '@junk-journa
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { addRecords } from '../services/sync/add-records';
-import { seedTemplates } from '../services/templates/collection';
+import { seedTemplates } from '../services/templates/storing';
 import { startTestServer, TEST_PASSWORD } from '../testing/test-server';
 
 let server;

@@ -11,15 +11,10 @@ import { photoKeysOf } from '@junk-journal/rules';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { notFound } from '../lib/problems';
-import {
-  listTemplates,
-  readTemplate,
-  seedTemplates,
-  setLike,
-  usableTemplate,
-} from '../services/templates/collection';
+import { listTemplates, readTemplate, setLike, usableTemplate } from '../services/templates/collection';
 import { importTemplate } from '../services/templates/import';
 import { readPreview, templatePhotoFile } from '../services/templates/pictures';
+import { seedTemplates } from '../services/templates/storing';
 
 const config = { access: 'public' } as const;
 const params = templateSchema.pick({ id: true });

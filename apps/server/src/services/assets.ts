@@ -7,9 +7,9 @@ import { assets, type AssetRow } from '../db/schema';
 import { sha256 } from '../lib/hash';
 
 export interface Catalogue {
-  /** Changes whenever `items` do. */
+  /** Changes whenever the items do. */
   version: string;
-  items: Asset[];
+  itemsJson: string;
   search(query: string): Asset[];
 }
 
@@ -67,9 +67,10 @@ export async function readCatalogue(db: Db): Promise<Catalogue> {
 
   const rows = await db.select().from(assets).where(isNull(assets.retiredAt)).orderBy(assets.id);
   const items = rows.map(assetOfRow).sort(browsingOrder);
+  const itemsJson = JSON.stringify(items);
   const catalogue = {
-    version: sha256(JSON.stringify(items)).slice(0, 20),
-    items,
+    version: sha256(itemsJson).slice(0, 20),
+    itemsJson,
     search: createAssetSearch(items),
   };
   catalogues.set(db, { revision: table?.revision, catalogue });

@@ -8,23 +8,20 @@ import { storableText } from '../lib/storable-text';
 
 const REQUESTS_PER_DAY = 50;
 
-const voteCount = sql<number>`count(${votes.userId})`.mapWith(Number);
+const NEWEST_FIRST = [desc(featureRequests.createdAt), featureRequests.id];
+const ORDERS = { votes: [desc(sql`vote_count`), ...NEWEST_FIRST], newest: NEWEST_FIRST };
 
-const ORDERS = {
-  votes: [desc(voteCount), desc(featureRequests.createdAt), featureRequests.id],
-  newest: [desc(featureRequests.createdAt), featureRequests.id],
-};
-
-const withVotes = (db: Db, userId: string) =>
-  db
+/** Each tally is a look in the key's index. A join would read and group every vote. */
+function withVotes(db: Db, userId: string) {
+  const forIt = eq(votes.requestId, featureRequests.id);
+  return db
     .select({
       request: featureRequests,
-      voteCount,
-      voted: sql<boolean>`coalesce(bool_or(${votes.userId} = ${userId}), false)`,
+      voteCount: sql`${db.$count(votes, forIt)}`.mapWith(Number).as('vote_count'),
+      voted: sql<boolean>`${db.$count(votes, and(forIt, eq(votes.userId, userId)))} > 0`,
     })
-    .from(featureRequests)
-    .leftJoin(votes, eq(votes.requestId, featureRequests.id))
-    .groupBy(featureRequests.id);
+    .from(featureRequests);
+}
 
 const shown = ({ request, ...tally }: Awaited<ReturnType<typeof withVotes>>[number]): FeatureRequest => ({
   ...request,
@@ -33,7 +30,7 @@ const shown = ({ request, ...tally }: Awaited<ReturnType<typeof withVotes>>[numb
 });
 
 async function readRequest(db: Db, userId: string, id: string): Promise<FeatureRequest> {
-  const [row] = await withVotes(db, userId).having(eq(featureRequests.id, id));
+  const [row] = await withVotes(db, userId).where(eq(featureRequests.id, id));
   if (!row) throw notFound('request');
   return shown(row);
 }
@@ -71,7 +68,7 @@ export async function setVote(
   requestId: string,
   voted: boolean,
 ): Promise<FeatureRequest> {
-  await readRequest(db, userId, requestId);
+  if ((await db.$count(featureRequests, eq(featureRequests.id, requestId))) === 0) throw notFound('request');
   if (voted) await db.insert(votes).values({ requestId, userId }).onConflictDoNothing();
   else await db.delete(votes).where(and(eq(votes.requestId, requestId), eq(votes.userId, userId)));
   return readRequest(db, userId, requestId);

@@ -1,69 +1,41 @@
-import { BUILT_IN_TEMPLATES, builtInTemplate, createTemplateSearch } from '@junk-journal/catalogue';
+import { builtInTemplate, createTemplateSearch } from '@junk-journal/catalogue';
 import type { Template, TemplateContent, TemplateQuery } from '@junk-journal/records';
-import { and, desc, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { likes, templates, type UserRow } from '../../db/schema';
-import { sha256 } from '../../lib/hash';
 import { HttpProblem, notFound } from '../../lib/problems';
 import { toUser } from '../accounts';
 
 /** A listing carries no content above this; it is read one template at a time. */
 const LISTED_CONTENT_BYTES = 400_000;
 
-/** The columns that follow from a template's content. */
-export function outlineOf(content: TemplateContent) {
-  const [first] = content.pages;
-  if (!first) throw new HttpProblem(400, 'invalid', 'A template needs at least one page');
-  const text = JSON.stringify(content);
-  return {
-    previewKey: sha256(text),
-    contentBytes: Buffer.byteLength(text),
-    cover: content.cover ?? null,
-    paper: first.background,
-    pageCount: content.pages.length,
-  };
-}
-
-/** Adds the built-in templates that the table lacks. Of the others, it leaves alone all that curators can change. */
-export async function seedTemplates(db: Db): Promise<void> {
-  const now = Date.now();
-  const rows = BUILT_IN_TEMPLATES.map(({ content, ...labels }, place) => ({
-    ...labels,
-    ...outlineOf(content),
-    // A millisecond apart, so that they are listed in the catalogue's order.
-    publishedAt: new Date(now - place),
-  }));
-  await db
-    .insert(templates)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: templates.id,
-      set: {
-        previewKey: sql`excluded.preview_key`,
-        contentBytes: sql`excluded.content_bytes`,
-        cover: sql`excluded.cover`,
-        paper: sql`excluded.paper`,
-        pageCount: sql`excluded.page_count`,
-      },
-    });
-}
-
 const { content: _, ...briefColumns } = getTableColumns(templates);
 
-const withLikes = (db: Db, viewer: UserRow | null, where: SQL | undefined) =>
-  db
+const briefRows = (db: Db, where: SQL) =>
+  db.select(briefColumns).from(templates).where(where).orderBy(desc(templates.publishedAt), templates.id);
+
+type BriefRow = Awaited<ReturnType<typeof briefRows>>[number];
+type CountedRow = BriefRow & Pick<Template, 'likeCount' | 'liked'>;
+
+/** Each tally is a look in the key's index. A join would read and group every like. */
+async function withLikes(db: Db, viewer: UserRow | null, rows: BriefRow[]): Promise<CountedRow[]> {
+  const forIt = eq(likes.templateId, templates.id);
+  const tallies = await db
     .select({
-      ...briefColumns,
-      likeCount: sql<number>`count(${likes.userId})`.mapWith(Number),
-      liked: sql<boolean>`coalesce(bool_or(${likes.userId} = ${viewer?.id ?? null}), false)`,
+      id: templates.id,
+      likeCount: db.$count(likes, forIt),
+      liked: sql<boolean>`${viewer ? db.$count(likes, and(forIt, eq(likes.userId, viewer.id))) : sql`0`} > 0`,
     })
     .from(templates)
-    .leftJoin(likes, eq(likes.templateId, templates.id))
-    .where(where)
-    .groupBy(templates.id)
-    .orderBy(desc(templates.publishedAt), templates.id);
-
-type CountedRow = Awaited<ReturnType<typeof withLikes>>[number];
+    .where(
+      inArray(
+        templates.id,
+        rows.map(({ id }) => id),
+      ),
+    );
+  const byId = new Map(tallies.map((tally) => [tally.id, tally]));
+  return rows.map((row) => ({ ...row, likeCount: 0, liked: false, ...byId.get(row.id) }));
+}
 
 const mayUse = (viewer: UserRow | null, { isPremium }: Pick<Template, 'isPremium'>): boolean =>
   !isPremium || (viewer !== null && toUser(viewer).isPremium);
@@ -87,23 +59,28 @@ async function shown(db: Db, viewer: UserRow | null, row: CountedRow, brief: boo
   };
 }
 
+async function briefRow(db: Db, id: string, evenRetired = false): Promise<BriefRow> {
+  const [row] = await briefRows(db, eq(templates.id, id));
+  if (!row) throw notFound('template');
+  if (row.retiredAt && !evenRetired) {
+    throw new HttpProblem(404, 'retired', 'That template is no longer in the Collection');
+  }
+  return row;
+}
+
 export async function readTemplate(
   db: Db,
   viewer: UserRow | null,
   id: string,
   { brief = true, evenRetired = false } = {},
 ): Promise<Template> {
-  const [row] = await withLikes(db, viewer, eq(templates.id, id));
-  if (!row) throw notFound('template');
-  if (row.retiredAt && !evenRetired) {
-    throw new HttpProblem(404, 'retired', 'That template is no longer in the Collection');
-  }
-  return shown(db, viewer, row, brief);
+  const [row] = await withLikes(db, viewer, [await briefRow(db, id, evenRetired)]);
+  return shown(db, viewer, row as CountedRow, brief);
 }
 
 /** A template with its content, for a user who may use it. */
 export async function usableTemplate(db: Db, user: UserRow, id: string) {
-  const template = await readTemplate(db, user, id);
+  const template = await briefRow(db, id);
   if (!mayUse(user, template)) throw new HttpProblem(403, 'premium', 'That template comes with Premium');
   return { ...template, content: await contentOf(db, id) };
 }
@@ -114,20 +91,22 @@ export async function listTemplates(
   { q, kind, category, sort, brief, limit, offset }: TemplateQuery,
   { retired = false } = {},
 ) {
-  const rows = await withLikes(db, viewer, (retired ? isNotNull : isNull)(templates.retiredAt));
+  const rows = await briefRows(db, (retired ? isNotNull : isNull)(templates.retiredAt));
   const matches = new Set(createTemplateSearch(rows)(q));
   const found = rows.filter(
     (row) => matches.has(row) && (!kind || row.kind === kind) && (!category || row.category === category),
   );
-  if (sort === 'popular') found.sort((a, b) => b.likeCount - a.likeCount);
-  const items = found
-    .slice(offset, offset + limit)
-    .map((row) => shown(db, viewer, row, brief || row.contentBytes > LISTED_CONTENT_BYTES));
+  const pageOf = <Row>(all: Row[]) => all.slice(offset, offset + limit);
+  const page =
+    sort === 'popular'
+      ? pageOf((await withLikes(db, viewer, found)).sort((a, b) => b.likeCount - a.likeCount))
+      : await withLikes(db, viewer, pageOf(found));
+  const items = page.map((row) => shown(db, viewer, row, brief || row.contentBytes > LISTED_CONTENT_BYTES));
   return { items: await Promise.all(items), total: found.length };
 }
 
 export async function setLike(db: Db, user: UserRow, templateId: string, liked: boolean): Promise<Template> {
-  await readTemplate(db, user, templateId);
+  await briefRow(db, templateId);
   if (liked) await db.insert(likes).values({ templateId, userId: user.id }).onConflictDoNothing();
   else await db.delete(likes).where(and(eq(likes.templateId, templateId), eq(likes.userId, user.id)));
   return readTemplate(db, user, templateId);

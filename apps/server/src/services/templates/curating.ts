@@ -18,9 +18,10 @@ import { HttpProblem, notFound } from '../../lib/problems';
 import { storableText } from '../../lib/storable-text';
 import type { Settings } from '../../settings';
 import { readMedia } from '../media';
-import { outlineOf, readTemplate } from './collection';
+import { readTemplate } from './collection';
 import { templatePhotoFile } from './pictures';
 import { withShownPhotos } from './shown-photos';
+import { outlineOf } from './storing';
 
 const MOST_PAGES = 100;
 const MOST_MEGABYTES = 10;
