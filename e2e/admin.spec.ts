@@ -72,7 +72,7 @@ test('no area has an axe finding, or overflows at 320 px with large text', async
   );
   await page.setViewportSize({ width: 320, height: 640 });
   await signIn(page, account);
-  await page.addStyleTag({ content: 'html { font-size: 150% }' });
+  await page.evaluate(() => (document.documentElement.style.fontSize = '150%'));
   for (const [area, colorScheme] of [
     ['Assets', 'light'],
     ['Templates', 'dark'],

@@ -4,7 +4,8 @@ import { keepToasts, storeBeforeLeaving } from './patience';
 
 /**
  * `account` is new for each test. `device(options)` gives a page on a browser profile of its own, signed in to it
- * and not yet navigated, so that a test can seed the server or set the clock first. An uncaught error fails the test.
+ * and not yet navigated, so that a test can seed the server or set the clock first. An uncaught error fails the test,
+ * as does anything that the content security policy blocks.
  * A toast stays until it is replaced or dismissed, unless `toastsExpire` is set.
  */
 export const test = base.extend({
@@ -18,6 +19,9 @@ export const test = base.extend({
       if (!toastsExpire) await context.addInitScript(keepToasts);
       await storeBeforeLeaving(context);
       context.on('weberror', (error) => uncaught.push(error.error().stack));
+      context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) uncaught.push(message.text());
+      });
       return context.newPage();
     });
     for (const context of contexts) await context.close();

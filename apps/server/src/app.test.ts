@@ -26,7 +26,12 @@ beforeAll(async () => {
     await mkdir(dirname(join(folder, name)), { recursive: true });
     await writeFile(join(folder, name), text);
   }
-  settings = { ...readSettings({ INIT_CWD: folder, WEB_DIR: 'web', ADMIN_DIR: 'admin' }), passwordCost: 4 };
+  const sites = {
+    WEB_DIR: 'web',
+    ADMIN_DIR: 'admin',
+    EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.example/1',
+  };
+  settings = { ...readSettings({ INIT_CWD: folder, ...sites }), passwordCost: 4 };
   app = await start();
 });
 afterAll(async () => {
@@ -50,6 +55,20 @@ describe('a normal start', () => {
     expect(gunzipSync(script.rawPayload).toString()).toBe(SCRIPT);
     expect(script.headers['cache-control']).toContain('immutable');
     for (const url of ['/_expo/static/gone.js', '/api/gone']) expect((await get(url)).statusCode).toBe(404);
+  });
+
+  it('lets the app reach only itself and its crash reports, and lets data run nothing', async () => {
+    const policyOf = async (url) => (await get(url)).headers['content-security-policy'].split(';');
+    for (const url of ['/', '/page/1', '/_expo/static/entry-1a2b.js']) {
+      expect(await policyOf(url)).toContain("script-src 'self' 'wasm-unsafe-eval'");
+      expect(await policyOf(url)).toContain("connect-src 'self' blob: data: https://sentry.example");
+    }
+    for (const url of ['/admin', '/admin/assets/new']) {
+      expect(await policyOf(url)).toContain("default-src 'self'");
+      expect((await policyOf(url)).join()).not.toMatch(/unsafe|sentry/);
+    }
+    for (const url of ['/api/health', `/api/media/${'0'.repeat(64)}`])
+      expect(await policyOf(url)).toContain("default-src 'none'");
   });
 
   it('describes its API, which has no switches and admits no other origin', async () => {

@@ -13,6 +13,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Database, Db } from './db/database';
 import { guardRoutes } from './lib/access';
+import { ADMIN_POLICY, appPolicy, DATA_POLICY } from './lib/content-policy';
 import { MAX_PICTURE_BYTES } from './lib/pictures';
 import { HttpProblem, notFound, replyWithProblem } from './lib/problems';
 import { serveSite } from './lib/sites';
@@ -83,7 +84,7 @@ export async function buildApp(
   app.setErrorHandler(replyWithProblem);
 
   await app.register(helmet, {
-    contentSecurityPolicy: false,
+    contentSecurityPolicy: { useDefaults: false, directives: DATA_POLICY },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     // TLS ends at the proxy, which sets this.
     strictTransportSecurity: false,
@@ -92,7 +93,7 @@ export async function buildApp(
     await app.register(cors, { origin: settings.corsOrigins, methods: 'GET,POST,PUT,PATCH,DELETE' });
   }
   await app.register(serveApi, { prefix: '/api', extension });
-  await app.register(serveSite, { prefix: '/admin', root: settings.adminDir });
-  await app.register(serveSite, { root: settings.webDir });
+  await app.register(serveSite, { prefix: '/admin', root: settings.adminDir, policy: ADMIN_POLICY });
+  await app.register(serveSite, { root: settings.webDir, policy: appPolicy(settings.reportOrigins) });
   return app;
 }

@@ -21,6 +21,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().default('Junk Journal <no-reply@localhost>'),
   TEST_STORE: z.stringbool().optional(),
   SIGN_INS_PER_MINUTE: z.coerce.number().int().min(1).default(20),
+  EXPO_PUBLIC_SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),
   NODE_ENV: z.string().optional(),
   DRAW_AHEAD: z.stringbool().default(true),
 });
@@ -50,6 +51,8 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env) {
     corsOrigins: env.CORS_ORIGINS,
     /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
     trustedProxies: env.TRUST_PROXY,
+    /** Where, besides this server, the app may send anything from a browser: its crash reports. */
+    reportOrigins: env.EXPO_PUBLIC_SENTRY_DSN ? [new URL(env.EXPO_PUBLIC_SENTRY_DSN).origin] : [],
     logLevel: env.LOG_LEVEL,
     /** Whether the catalogue's slow pictures are drawn in the background, before anybody asks for them. */
     drawAhead: env.DRAW_AHEAD,

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import type { ContentPolicy } from './content-policy';
 import { writeWhole } from './files';
 import { notFound } from './problems';
 
@@ -38,11 +39,18 @@ export async function precompress(root: string, wanted = COMPRESSIBLE): Promise<
 }
 
 /** Serves a built single-page app, if it has been built. */
-export async function serveSite(site: FastifyInstance, { root }: { root: string }): Promise<void> {
+export async function serveSite(
+  site: FastifyInstance,
+  { root, policy }: { root: string; policy: ContentPolicy },
+): Promise<void> {
   if (!existsSync(join(root, 'index.html'))) return;
   await precompress(root).catch((error: Error) =>
     site.log.warn(`${root} is served uncompressed: ${error.message}`),
   );
+  const header = Object.entries(policy)
+    .map((directive) => directive.flat().join(' '))
+    .join(';');
+  site.addHook('onRequest', async (_request, reply) => void reply.header('content-security-policy', header));
   await site.register(fastifyStatic, {
     root,
     preCompressed: true,
