@@ -1,5 +1,5 @@
 import { BackendFailure } from '@junk-journal/backend-client';
-import type { PendingChange, PushReply, User } from '@junk-journal/records';
+import type { PendingChange, PullReply, PushReply, User } from '@junk-journal/records';
 import { localDate } from '@junk-journal/rules';
 import { BATCH_LENGTH, firstBatch } from './batches';
 import { overtaken, releasable } from './held';
@@ -37,9 +37,15 @@ export class Exchange {
   /** Pushes between the pages of a pull, so that new work never waits for old history. */
   private async pushAndPull(): Promise<User> {
     const { store, backend, onUser } = this.parts;
+    let ahead: Promise<PullReply> | undefined;
     for (;;) {
+      // A page asked for before a push cannot confirm it.
+      if (this.unsent().length > 0) ahead = undefined;
       await this.pushUnsent();
-      const page = await backend.pull(store.cursor);
+      const page: PullReply = await (ahead ?? backend.pull(store.cursor));
+      // The next page travels while this one is stored. Its failure counts only once it is awaited.
+      ahead = page.more ? backend.pull(page.cursor) : undefined;
+      ahead?.catch(() => undefined);
       this.enterEra(page.era);
       if (page.rewoundTo !== undefined) {
         await reoffer(this.parts, page.rewoundTo);

@@ -71,6 +71,23 @@ describe('the outbox', () => {
     expect([state().status, store.snapshot.queue]).toEqual(['saved', []]);
   });
 
+  it('asks for the next page while storing one, and asks again if it pushes in between', async () => {
+    const { store, backend, outbox } = await started();
+    const asked = [];
+    backend.pull.mockImplementation(async (since) => {
+      asked.push({ since, stored: store.cursor, pushes: backend.push.mock.calls.length });
+      if (asked.length === 2) void store.commit([folder()]);
+      return { rows: [], gone: [], cursor: since + 1, more: since === 1, user: {} };
+    });
+    await outbox.syncNow();
+    expect(asked).toEqual([
+      { since: 1, stored: 1, pushes: 0 },
+      { since: 2, stored: 1, pushes: 0 },
+      { since: 2, stored: 2, pushes: 1 },
+    ]);
+    expect([store.cursor, store.snapshot.queue]).toEqual([3, []]);
+  });
+
   it('keeps an accepted change until a whole pull has followed it', async () => {
     const { store, backend, outbox } = await started();
     backend.pull.mockResolvedValueOnce({ rows: [], gone: [], cursor: 2, more: true, user: {} });
