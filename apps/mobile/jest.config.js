@@ -13,6 +13,8 @@ const ES_MODULES = [
   'stemmer',
   'image-meta',
   'p-limit',
+  'p-queue',
+  'p-timeout',
   'yocto-queue',
 ];
 

@@ -42,7 +42,8 @@ export function ContentPreview({ background, elements, keptAs, ...layout }: Cont
     name: isBlank ? null : name,
     subject: name,
     async paint(signal) {
-      const paint = () => inPreviewQueue(signal, () => paintPreview({ background, elements }, width, signal));
+      const paint = () =>
+        inPreviewQueue(width, signal, () => paintPreview({ background, elements }, width, signal));
       const holder = background &&
         keptAs && { id: keptAs, fingerprint: MurmurHash3(name).result(), elementCount: elements.length };
       const painted = recent.get(name) ?? (await (holder ? keptPicture(holder, width, paint) : paint()));

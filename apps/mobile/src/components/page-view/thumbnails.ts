@@ -91,7 +91,7 @@ export function paintThumbnail(
   width: number,
   signal: AbortSignal,
 ): Promise<Preview> {
-  return inPreviewQueue(signal, async () => {
+  return inPreviewQueue(width, signal, async () => {
     const shelf = fileShelf();
     const name = thumbnailName(holder, width);
     const alreadyStored = await storedThumbnailUri(name);
