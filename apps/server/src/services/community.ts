@@ -1,6 +1,6 @@
 import type { FeatureRequest, RequestForm, RequestQuery, RequestStatus } from '@junk-journal/records';
 import dayjs from 'dayjs';
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { featureRequests, votes } from '../db/schema';
 import { HttpProblem, notFound } from '../lib/problems';
@@ -11,16 +11,22 @@ const REQUESTS_PER_DAY = 50;
 const NEWEST_FIRST = [desc(featureRequests.createdAt), featureRequests.id];
 const ORDERS = { votes: [desc(sql`vote_count`), ...NEWEST_FIRST], newest: NEWEST_FIRST };
 
-/** Each tally is a look in the key's index. A join would read and group every vote. */
+/** Votes are counted before the join, in one pass over their key's index. */
 function withVotes(db: Db, userId: string) {
-  const forIt = eq(votes.requestId, featureRequests.id);
+  const tally = db
+    .select({ requestId: votes.requestId, total: count().as('total') })
+    .from(votes)
+    .groupBy(votes.requestId)
+    .as('tally');
   return db
     .select({
       request: featureRequests,
-      voteCount: sql`${db.$count(votes, forIt)}`.mapWith(Number).as('vote_count'),
-      voted: sql<boolean>`${db.$count(votes, and(forIt, eq(votes.userId, userId)))} > 0`,
+      voteCount: sql`coalesce(${tally.total}, 0)`.mapWith(Number).as('vote_count'),
+      voted: sql<boolean>`${votes.userId} is not null`,
     })
-    .from(featureRequests);
+    .from(featureRequests)
+    .leftJoin(tally, eq(tally.requestId, featureRequests.id))
+    .leftJoin(votes, and(eq(votes.requestId, featureRequests.id), eq(votes.userId, userId)));
 }
 
 const shown = ({ request, ...tally }: Awaited<ReturnType<typeof withVotes>>[number]): FeatureRequest => ({

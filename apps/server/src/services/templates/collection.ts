@@ -1,6 +1,17 @@
 import { builtInTemplate, createTemplateSearch } from '@junk-journal/catalogue';
 import type { Template, TemplateContent, TemplateQuery } from '@junk-journal/records';
-import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { likes, templates, type UserRow } from '../../db/schema';
 import { HttpProblem, notFound } from '../../lib/problems';
@@ -17,22 +28,17 @@ const briefRows = (db: Db, where: SQL) =>
 type BriefRow = Awaited<ReturnType<typeof briefRows>>[number];
 type CountedRow = BriefRow & Pick<Template, 'likeCount' | 'liked'>;
 
-/** Each tally is a look in the key's index. A join would read and group every like. */
 async function withLikes(db: Db, viewer: UserRow | null, rows: BriefRow[]): Promise<CountedRow[]> {
-  const forIt = eq(likes.templateId, templates.id);
+  const ids = rows.map(({ id }) => id);
   const tallies = await db
     .select({
-      id: templates.id,
-      likeCount: db.$count(likes, forIt),
-      liked: sql<boolean>`${viewer ? db.$count(likes, and(forIt, eq(likes.userId, viewer.id))) : sql`0`} > 0`,
+      id: likes.templateId,
+      likeCount: count(),
+      liked: sql<boolean>`coalesce(bool_or(${likes.userId} = ${viewer?.id ?? null}), false)`,
     })
-    .from(templates)
-    .where(
-      inArray(
-        templates.id,
-        rows.map(({ id }) => id),
-      ),
-    );
+    .from(likes)
+    .where(inArray(likes.templateId, ids))
+    .groupBy(likes.templateId);
   const byId = new Map(tallies.map((tally) => [tally.id, tally]));
   return rows.map((row) => ({ ...row, likeCount: 0, liked: false, ...byId.get(row.id) }));
 }
