@@ -127,7 +127,7 @@ export class RowSet {
       sizes: records.map((json) => ROW_OVERHEAD + Buffer.byteLength(json ?? '')),
       entities: rows.map((row) => row.entity),
       parentIds: rows.map((row) => row.parentId),
-      provenances: rows.map((row) => JSON.stringify(row.provenance)),
+      provenances: rows.map((row) => JSON.stringify(row.provenance)).join('\n'),
       dates: rows.map((row) => row.date),
       mediaKeys: rows.map((row) => (row.record && mediaKeyOf(row.record)) ?? null),
       binned: rows.map((row) => !isLive(row)),

@@ -44,7 +44,7 @@ export const writeRows = statement(
     with given as (
       select * from unnest(
         ${list('ids', 'uuid')}, ${list('entities', 'text')}, ${list('parentIds', 'uuid')}, ${list('seqs', 'bigint')},
-        ${jsonLines('records')}, ${list('provenances', 'text')}, ${list('sizes', 'bigint')},
+        ${jsonLines('records')}, ${jsonLines('provenances')}, ${list('sizes', 'bigint')},
         ${list('dates', 'text')}, ${list('mediaKeys', 'text')}, ${list('binned', 'boolean')}
       ) as given(id, entity, parent_id, seq, record, provenance, bytes, date, media_key, is_binned)
     ), saved as (
