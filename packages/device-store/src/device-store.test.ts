@@ -6,10 +6,12 @@ import {
   changing,
   colourCover,
   ensuring,
+  ensuringDailyRecords,
   daysLeftInBin,
   freshElement,
   freshJournal,
   freshPage,
+  freshPreferences,
   moving,
   removing,
 } from '@junk-journal/rules';
@@ -238,4 +240,20 @@ describe('the device store', () => {
     });
     await fc.assert(property, { seed: 11, numRuns: 100 });
   });
+});
+
+it('dates a delete by the last pull, unless an earlier edit may hide what that pull brought', async () => {
+  const store = await open(memoryStorage());
+  const ownerId = randomUUID();
+  const journal = () =>
+    freshJournal({ id: randomUUID(), ownerId, title: 'Trips', ...colourCover('#aabbcc') });
+  async function seenByDeleteAfterPull(cursor) {
+    await store.absorb({ rows: [], gone: [], cursor, more: false });
+    await store.commit([removing('journal', journal())]);
+    return store.snapshot.queue.at(-1).change.seen;
+  }
+  await store.commit(ensuringDailyRecords(ownerId));
+  await store.commit([changing('preferences', freshPreferences(ownerId), { devices: [store.deviceId] })]);
+  expect(await seenByDeleteAfterPull(5)).toBe(5);
+  expect(await seenByDeleteAfterPull(9)).toBe(5);
 });

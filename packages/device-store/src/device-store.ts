@@ -31,6 +31,10 @@ export interface DeviceStoreParts {
   onStored?: () => void;
 }
 
+/** What the app queues by itself as it opens covers no one's work, so it must not date a later delete. */
+const canHideWork = ({ change, refusal }: QueuedChange) =>
+  !refusal && change.body.type !== 'ensure' && change.entity !== 'preferences';
+
 /** One account's journals on this device: confirmed rows with the queue laid over them. */
 export class DeviceStore {
   readonly state: StoreApi<Snapshot>;
@@ -211,8 +215,10 @@ export class DeviceStore {
     const { tables, queue } = this.snapshot;
     const at = (this.parts.now?.() ?? new Date()).toISOString();
     // A queued change can hide what was pulled after it, and a held move hides a page from its old journal.
-    const oldest = queue.find(({ refusal }) => !refusal);
-    const oldestForJournal = queue.find(({ change, refusal }) => !refusal || change.body.type === 'move');
+    const oldest = queue.find(canHideWork);
+    const oldestForJournal = queue.find(
+      (queued) => canHideWork(queued) || queued.change.body.type === 'move',
+    );
     const versions = new Map<string, number>();
     return action.flatMap((edit) => {
       const target = targetOf(edit);
